@@ -1,0 +1,42 @@
+import { isTimeZone } from '../calendar';
+import { entity } from './entity';
+import * as f from './fields';
+
+export const ROLES = ['admin', 'field'] as const;
+export const USER_STATUSES = ['invited', 'active', 'deactivated'] as const;
+export type Role = (typeof ROLES)[number];
+
+const currency = f.code((text) => /^[a-z]{3}$/i.test(text), 'Enter a currency code such as INR.');
+
+export const organizations = entity({
+  fields: {
+    name: f.name(),
+    country: f.name('Enter a country.'),
+    currency: { ...currency, schema: currency.schema.transform((code) => code.toUpperCase()) },
+    time_zone: f.withDefault(f.code(isTimeZone, 'Enter a time zone such as Asia/Kolkata.'), 'UTC'),
+  },
+  derived: {},
+  audience: 'organization',
+  writer: 'server',
+});
+
+export const users = entity({
+  fields: {
+    name: f.name(),
+    email: f.email(),
+    role: f.choice(ROLES),
+    status: f.withDefault(f.choice(USER_STATUSES), 'invited'),
+  },
+  derived: {},
+  audience: 'organization',
+  writer: 'server',
+  privateColumns: ['email', 'role', 'status'],
+});
+
+export const community_assignments = entity({
+  fields: { user_id: f.link('users'), community_id: f.owner('communities') },
+  derived: {},
+  audience: 'admins',
+  writer: 'server',
+  pair: ['user_id', 'community_id'],
+});

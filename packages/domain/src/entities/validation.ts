@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import type { Problems, Values } from './entity';
+import { ENTITIES, type FieldValues } from './registry';
+import type { Table } from './tables';
+
+export type Input = Record<string, unknown>;
+
+/**
+ * Reads input into stored values. Absent fields keep the stored row's value, or take their
+ * default on a new row. Every field is read, so a form can show all of its errors at once.
+ */
+export function readValues(table: Table, input: Input, today: string, stored?: Values) {
+  const entity = ENTITIES[table];
+  const values: Values = {};
+  const problems: Problems = {};
+  for (const [name, { schema }] of Object.entries(entity.fields)) {
+    if (stored && input[name] === undefined) {
+      values[name] = stored[name] ?? null;
+      continue;
+    }
+    const parsed = schema.safeParse(input[name]);
+    if (parsed.success) values[name] = parsed.data;
+    else problems[name] = parsed.error.issues[0]?.message ?? 'This value is not valid.';
+  }
+  for (const [name, problem] of Object.entries(entity.check?.(values, today) ?? {})) {
+    if (problem) problems[name] ??= problem;
+  }
+  return { values, problems };
+}
+
+/** A table's rules as one schema, for a form's resolver. */
+export function formSchema<T extends Table>(table: T, today: string) {
+  return z.custom<Input>().transform((input, context) => {
+    const { values, problems } = readValues(table, input, today);
+    for (const [name, message] of Object.entries(problems)) {
+      context.addIssue({ code: 'custom', path: [name], message });
+    }
+    return values as FieldValues<T>;
+  });
+}
