@@ -1,0 +1,143 @@
+import {
+  COLUMNS,
+  ENTITIES,
+  applyPatch,
+  communityOf,
+  fromStored,
+  toStored,
+  type AnyRow,
+  type RecordSource,
+  type Row,
+  type Stamp,
+  type Table,
+  type Values,
+  type Write,
+} from '@ngo/domain';
+import { chunks } from '../database/chunks';
+import type { Database, HistoryEntry, StoredRow } from '../database/schema';
+
+const keyOf = (table: Table, id: string) => `${table}/${id}`;
+
+function describeChanges(table: Table, before: Values | undefined, after: Values): string {
+  const fields = [...Object.keys(ENTITIES[table].fields), 'status', 'merged_into', 'deleted'];
+  const changed = fields.filter((field) =>
+    before ? before[field] !== after[field] : after[field],
+  );
+  return JSON.stringify(
+    Object.fromEntries(changed.map((field) => [field, [before?.[field] ?? null, after[field]]])),
+  );
+}
+
+/**
+ * One organization's rows inside one transaction. Every write to a synced table goes through it,
+ * and so gets a version, a place in the pull order and a history entry.
+ */
+export class Ledger implements RecordSource {
+  /** Who should hear of this commit: audiences, and users whose assignments changed. */
+  readonly audiences = new Set<string>();
+  private readonly known = new Map<string, AnyRow | undefined>();
+  private readonly unwritten = new Map<Table, Map<string, StoredRow>>();
+  private history: HistoryEntry[] = [];
+
+  constructor(
+    readonly db: Database,
+    readonly orgId: string,
+    public seq: number,
+    readonly now: string,
+  ) {}
+
+  /** Reads many rows in few queries, ahead of `get`. */
+  async preload(table: Table, ids: string[]) {
+    const wanted = [...new Set(ids)].filter((id) => !this.known.has(keyOf(table, id)));
+    for (const chunk of chunks(wanted)) {
+      const rows = await this.select(table).where('id', 'in', chunk).execute();
+      for (const id of chunk) this.known.set(keyOf(table, id), undefined);
+      this.remember(table, rows);
+    }
+  }
+
+  async get<T extends Table>(table: T, id: string) {
+    if (!this.known.has(keyOf(table, id))) await this.preload(table, [id]);
+    return this.known.get(keyOf(table, id)) as Row<T> | undefined;
+  }
+
+  async linkedTo<T extends Table>(table: T, field: string, id: string) {
+    await this.flushTable(table);
+    return this.remember(table, await this.select(table).where(field, '=', id).execute());
+  }
+
+  /** Applies the writes of one change. */
+  async apply(writes: Write[], stamp: Stamp) {
+    const changeSeq = this.seq + 1;
+    for (const { table, id, patch, keepsVersion } of writes) {
+      const before: AnyRow | undefined = await this.get(table, id);
+      const row = before ? applyPatch(table, before, patch, stamp) : ({ ...patch } as AnyRow);
+      row.version = (before?.version ?? 0) + (keepsVersion ? 0 : 1);
+      row.updated_at = this.now;
+      this.seq++;
+      this.stage(table, row);
+
+      const audience = communityOf(table, row) ?? ENTITIES[table].audience;
+      const formerly = before && communityOf(table, before);
+      this.audiences.add(audience).add(formerly ?? audience);
+      if (table === 'community_assignments') this.audiences.add(row.user_id as string);
+      this.history.push({
+        org_id: this.orgId,
+        seq: this.seq,
+        change_seq: changeSeq,
+        audience,
+        left_community: formerly && formerly !== audience ? formerly : null,
+        table_name: table,
+        row_id: id,
+        user_id: stamp.userId,
+        at: stamp.at,
+        changes: describeChanges(table, before, row),
+      });
+    }
+  }
+
+  /** Puts all writes so far into the database, for queries that go round the ledger. */
+  async flush() {
+    for (const table of [...this.unwritten.keys()]) await this.flushTable(table);
+    for (const chunk of chunks(this.history)) {
+      await this.db.insertInto('history').values(chunk).execute();
+    }
+    this.history = [];
+  }
+
+  private select(table: Table) {
+    return this.db.selectFrom(table).selectAll().where('org_id', '=', this.orgId);
+  }
+
+  private remember<T extends Table>(table: T, stored: object[]): Row<T>[] {
+    const rows = stored.map((row) => fromStored(table, row));
+    for (const row of rows) this.known.set(keyOf(table, row.id), row);
+    return rows;
+  }
+
+  private stage(table: Table, row: AnyRow) {
+    const stored: StoredRow = { org_id: this.orgId, id: row.id, seq: this.seq };
+    for (const column of COLUMNS[table]) stored[column] = toStored(row[column]);
+    this.known.set(keyOf(table, row.id), row);
+    this.unwritten.set(table, (this.unwritten.get(table) ?? new Map()).set(row.id, stored));
+  }
+
+  private async flushTable(table: Table) {
+    const rows = [...(this.unwritten.get(table)?.values() ?? [])];
+    this.unwritten.delete(table);
+    const columns = ['seq', ...COLUMNS[table].filter((column) => column !== 'id')];
+    for (const chunk of chunks(rows)) {
+      await this.db
+        .insertInto(table)
+        .values(chunk)
+        .onConflict((conflict) =>
+          conflict
+            .columns(['org_id', 'id'])
+            .doUpdateSet((set) =>
+              Object.fromEntries(columns.map((name) => [name, set.ref(`excluded.${name}`)])),
+            ),
+        )
+        .execute();
+    }
+  }
+}

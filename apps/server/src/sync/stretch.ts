@@ -1,0 +1,64 @@
+import type { PullReply, Table } from '@ngo/domain';
+import type { Database } from '../database/schema';
+import type { Round } from './round';
+
+/** The counter values that one page covers: above `from`, up to `to`. */
+export interface Stretch {
+  from: number;
+  to: number;
+  /** Absent for an administrator, who gets them all. */
+  communities?: string[];
+  tables: Table[];
+  departed?: PullReply['departed'];
+}
+
+async function readDepartures(db: Database, round: Round, from: number, to: number) {
+  const isAdmin = round.cursor.role === 'admin';
+  if (!isAdmin && round.settled.length === 0) return undefined;
+  const entries = await db
+    .selectFrom('history')
+    .select(['table_name', 'row_id'])
+    .where('org_id', '=', round.orgId)
+    .where('seq', '>', from)
+    .where('seq', '<=', to)
+    .where('left_community', 'is not', null)
+    .$if(!isAdmin, (query) => query.where('left_community', 'in', round.settled))
+    .execute();
+  if (entries.length === 0) return undefined;
+  const departed: PullReply['departed'] = {};
+  for (const { table_name, row_id } of entries) (departed[table_name] ??= []).push(row_id);
+  return departed;
+}
+
+/** Finds the next stretch with at most `limit` writes for this device, and the tables they are in. */
+export async function findStretch(db: Database, round: Round, limit: number): Promise<Stretch> {
+  const { done, horizon, at: from, role } = round.cursor;
+  // Below `done` the device lacks only what has entered its scope.
+  const backfills = from < done;
+  const end = backfills ? done : horizon;
+  const communities =
+    role === 'admin' ? undefined : [...round.fresh, ...(backfills ? [] : round.settled)];
+  const audiences = communities && [...communities, ...(backfills ? [] : ['organization'])];
+  if (from >= end || audiences?.length === 0) return { from, to: end, tables: [] };
+
+  const writes = db
+    .selectFrom('history')
+    .select(['seq', 'table_name'])
+    .where('org_id', '=', round.orgId)
+    .$if(!!audiences, (query) => query.where('audience', 'in', audiences ?? []))
+    .where('seq', '>', from)
+    .where('seq', '<=', end)
+    // For a field worker `+ 0` keeps the planner on the audience index, off other communities.
+    .orderBy((order) => (audiences ? order('seq', '+', 0) : order.ref('seq')))
+    .limit(limit);
+  const perTable = await db
+    .selectFrom(writes.as('writes'))
+    .select(({ fn }) => ['table_name', fn.countAll<number>().as('count'), fn.max('seq').as('last')])
+    .groupBy('table_name')
+    .execute();
+
+  const isFull = perTable.reduce((sum, { count }) => sum + count, 0) === limit;
+  const to = isFull ? Math.max(...perTable.map(({ last }) => last)) : end;
+  const departed = backfills ? undefined : await readDepartures(db, round, from, to);
+  return { from, to, communities, tables: perTable.map((entry) => entry.table_name), departed };
+}
