@@ -1,0 +1,25 @@
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmProvider, ToastHost } from '@/components';
+import { ErrorBoundary } from '@/ErrorBoundary';
+import { Gate } from '@/Gate';
+import { ThemeProvider } from '@/theme';
+
+export function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <ConfirmProvider>
+            <ErrorBoundary>
+              <Gate />
+            </ErrorBoundary>
+          </ConfirmProvider>
+          <ToastHost />
+          <StatusBar style="light" />
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

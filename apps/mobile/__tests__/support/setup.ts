@@ -1,0 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-safe-area-context', () => {
+  return require('react-native-safe-area-context/jest/mock').default;
+});

@@ -1,0 +1,9 @@
+const firebase = require('./firebase-files');
+
+const unlinked = { platforms: { android: null, ios: null } };
+
+module.exports = {
+  dependencies: firebase
+    ? {}
+    : { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
+};

@@ -1,0 +1,6 @@
+import { BrandScreen } from '@/screens/auth/BrandScreen';
+import { useAppFonts } from '@/theme';
+
+export function Gate() {
+  return useAppFonts() && <BrandScreen />;
+}

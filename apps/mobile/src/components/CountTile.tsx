@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { t } from '@/i18n';
+import { makeStyles, radius, shadow, space } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  /** Undefined while loading. */
+  count: number | undefined;
+  icon?: IconName;
+  onPress?: () => void;
+}
+
+export function CountTile({ label, count, icon, onPress }: Props) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const Frame = onPress ? Touchable : View;
+  const figure = count?.toLocaleString();
+  return (
+    <Frame
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={`${label}: ${figure ?? t.common.loading}`}
+      style={[styles.tile, { flexBasis: 100 * fontScale }]}
+      {...(onPress && { onPress })}
+    >
+      {icon && <Icon name={icon} color="primary" />}
+      <Text variant="display" color="primary">
+        {figure ?? '–'}
+      </Text>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+    </Frame>
+  );
+}
+
+export function CountTiles({ children }: { children: ReactNode }) {
+  return (
+    <Row wrap style={useStyles().tiles}>
+      {children}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: shadow,
+  },
+}));

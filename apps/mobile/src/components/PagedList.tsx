@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
+import { floatingButtonClearance } from './AddButton';
+import { ErrorState } from './EmptyState';
+import { Fill, Stack } from './layout';
+import { Skeleton } from './Skeleton';
+
+export interface Paged<Item> {
+  /** Undefined until the first page has been read. */
+  items: Item[] | undefined;
+  error: unknown;
+  hasMore: boolean;
+  loadMore: () => void;
+  retry: () => void;
+}
+
+interface Props<Item> {
+  list: Paged<Item>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  keyOf: (item: Item) => string;
+  empty: ReactElement;
+  /** Stays above the list: a search field, filters. */
+  toolbar?: ReactNode;
+  /** Scrolls away with the list. */
+  header?: ReactNode;
+  /** For rows that are not cards, and so need no gap. */
+  dense?: boolean;
+}
+
+const Gap = () => <View style={styles.gap} />;
+
+export function PagedList<Item>(props: Props<Item>) {
+  const { list, renderItem, keyOf, empty, toolbar, header, dense } = props;
+  const failure = list.error ? <ErrorState error={list.error} onRetry={list.retry} /> : null;
+  const nextPage = list.hasMore ? <Skeleton cards={1} /> : null;
+  return (
+    <Fill>
+      {toolbar && (
+        <Stack gap="xs" style={styles.toolbar}>
+          {toolbar}
+        </Stack>
+      )}
+      <FlashList
+        data={list.items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        ItemSeparatorComponent={dense ? undefined : Gap}
+        ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+        ListEmptyComponent={failure ? null : list.items ? empty : <Skeleton />}
+        ListFooterComponent={<View style={styles.footer}>{failure ?? nextPage}</View>}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        // Otherwise a row saved at the top would appear above the visible part.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={toolbar ? styles.underToolbar : styles.content}
+      />
+    </Fill>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { padding: space.lg, paddingBottom: space.sm },
+  content: { padding: space.lg },
+  underToolbar: { padding: space.lg, paddingTop: space.sm },
+  header: { paddingBottom: space.md },
+  footer: { paddingTop: space.md, paddingBottom: floatingButtonClearance - space.xl },
+  gap: { height: space.md },
+});

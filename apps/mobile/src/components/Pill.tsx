@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { t } from '@/i18n';
+import { radius, space, usePalette, type Tone } from '@/theme';
+import { Row } from './layout';
+import { Text } from './Text';
+
+export function Pill({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
+  const { fill, text } = usePalette().tones[tone];
+  return (
+    <Row style={[styles.pill, { backgroundColor: fill }]}>
+      <View style={[styles.dot, { backgroundColor: text }]} />
+      <Text variant="tag" color={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+/** Marks a record that has changes the server has not accepted yet. */
+export function UnsentMark({ unsent }: { unsent: boolean | number | undefined }) {
+  return unsent ? <Pill label={t.common.unsent} tone="warning" /> : null;
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    alignSelf: 'flex-start',
+    gap: 6,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+  },
+  dot: { width: 6, height: 6, borderRadius: 3 },
+  label: { flexShrink: 1 },
+});

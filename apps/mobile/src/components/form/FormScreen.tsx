@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { t } from '@/i18n';
+import { Button } from '../Button';
+import { Stack } from '../layout';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { Text } from '../Text';
+import type { AppForm } from './useAppForm';
+
+interface SubmitProps {
+  form: Pick<AppForm, 'submit' | 'busy' | 'blocked' | 'failure'>;
+  submitLabel?: string;
+  /** A second way to submit, such as "Save and add another". */
+  secondary?: { label: string; onPress: () => unknown } | false;
+}
+
+/** The save button, with the reason when saving is blocked or has failed. */
+export function SubmitBar({ form, submitLabel = t.form.save, secondary }: SubmitProps) {
+  const { submit, busy, blocked, failure } = form;
+  return (
+    <Stack gap="sm">
+      {failure !== undefined && <Notice tone="danger" message={failure} />}
+      {blocked && (
+        <Text variant="caption" color="muted" centered>
+          {t.form.fixErrors}
+        </Text>
+      )}
+      {secondary && <Button variant="tonal" {...secondary} disabled={blocked || busy} />}
+      <Button label={submitLabel} onPress={submit} disabled={blocked} busy={busy} />
+    </Stack>
+  );
+}
+
+export function FormScreen({ children, ...submit }: SubmitProps & { children: ReactNode }) {
+  return <Screen footer={<SubmitBar {...submit} />}>{children}</Screen>;
+}

@@ -1,0 +1,63 @@
+import { AccessibilityInfo, Pressable } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { makeStyles, radius, raisedShadow, space, type Tone } from '@/theme';
+import { Icon } from './Icon';
+import { Fill } from './layout';
+import { toneIcons } from './Notice';
+import { Text } from './Text';
+
+interface Options {
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+export function toast(message: string, { tone = 'success', onPress }: Options = {}): void {
+  const visibilityTime = tone === 'success' ? 2500 : 7000;
+  Toast.show({ type: 'message', text1: message, visibilityTime, props: { tone, onPress } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function Message({ text1, isVisible, hide, props }: ToastConfigParams<Options>) {
+  const styles = useStyles();
+  const { tone = 'success', onPress } = props;
+  if (!isVisible) return null;
+  return (
+    <Pressable
+      role={onPress ? 'button' : 'alert'}
+      style={styles.toast}
+      onPress={() => {
+        hide();
+        onPress?.();
+      }}
+    >
+      <Icon name={toneIcons[tone]} color={tone} />
+      <Fill>
+        <Text variant="label">{text1}</Text>
+      </Fill>
+    </Pressable>
+  );
+}
+
+const config: ToastConfig = { message: (params) => <Message {...params} /> };
+
+/** Toasts lie over the header's title, clear of its buttons and of the controls at the bottom. */
+export function ToastHost() {
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + space.xs} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    width: '70%',
+    maxWidth: 420,
+    minHeight: 48,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: raisedShadow,
+  },
+}));

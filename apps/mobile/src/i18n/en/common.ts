@@ -1,0 +1,17 @@
+export const common = {
+  appName: 'NGO Management',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  justNow: 'just now',
+  loading: 'Loading',
+  retry: 'Try again',
+  search: 'Search',
+  clearSearch: 'Clear search',
+  noMatches: 'Nothing matches',
+  noMatchesHint: 'Check the spelling, or try fewer letters.',
+  unsent: 'Unsent',
+};

@@ -1,0 +1,4 @@
+export const donors = {
+  title: 'Donors',
+  empty: 'No donors yet',
+};

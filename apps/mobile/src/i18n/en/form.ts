@@ -1,0 +1,24 @@
+export const form = {
+  save: 'Save',
+  optional: 'optional',
+  fixErrors: 'Correct the marked fields to continue.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  datePlaceholder: 'YYYY-MM-DD or 25 Mar 1990',
+  openCalendar: 'Open calendar',
+  choose: 'Choose…',
+  none: 'None',
+  location: {
+    use: 'Use my location',
+    latitude: 'Latitude',
+    longitude: 'Longitude',
+    accuracy: (metres: number) => `Accurate to about ${metres} m.`,
+    poorAccuracy: (metres: number) =>
+      `This reading is only accurate to about ${metres} m. Move into the open and try again, or keep it.`,
+    denied:
+      'Location permission is off for this app. Allow it in your settings, type the coordinates, or leave them empty.',
+    timeout: 'No position came in time. Move into the open and try again, or type the coordinates.',
+    unavailable:
+      'This device could not find its position. Turn location on, or type the coordinates.',
+  },
+};

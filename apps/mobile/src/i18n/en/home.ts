@@ -1,0 +1,23 @@
+export const home = {
+  title: 'Home',
+  greeting: (name: string) => `Hello, ${name}`,
+  households: 'Households',
+  openRequests: 'Open requests',
+  sessions: 'Sessions this month',
+  badge: {
+    pending: (count: number) => `${count.toLocaleString()} pending`,
+    rejected: (count: number) => `${count} ${count === 1 ? 'needs' : 'need'} attention`,
+    lastSync: (ago: string) => `Last sync ${ago}`,
+    neverSynced: 'Not synced yet',
+    upToDate: 'Synced',
+    waiting: 'Waiting',
+    syncing: 'Syncing',
+    offline: 'Offline',
+    failed: 'Sync failed',
+  },
+  download: {
+    title: 'Downloading your records',
+    received: (count: number) => `${count.toLocaleString()} received so far.`,
+    paused: 'The download is paused. It will go on from here when the server can be reached.',
+  },
+};

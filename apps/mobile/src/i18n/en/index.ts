@@ -1,0 +1,9 @@
+export { auth } from './auth';
+export { common } from './common';
+export { communities } from './communities';
+export { donors } from './donors';
+export { errors } from './errors';
+export { form } from './form';
+export { home } from './home';
+export { requests } from './requests';
+export { settings } from './settings';

@@ -1,0 +1,4 @@
+export const requests = {
+  title: 'Requests',
+  empty: 'No requests yet',
+};

@@ -1,0 +1,13 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import type { databases as native } from './databases';
+import { connect } from './sqlConnection';
+
+export const databases: typeof native = {
+  async open(name) {
+    // Asks the browser not to evict unsent work when the disk runs low.
+    void navigator.storage.persist();
+    // SQLite has a pool of only six files here, so temporary ones stay in memory.
+    return connect(name, 'PRAGMA temp_store = MEMORY;');
+  },
+  remove: (name) => deleteDatabaseAsync(name),
+};
