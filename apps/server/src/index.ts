@@ -1,0 +1,2 @@
+export type { Context } from './context';
+export { createServer, type Server, type ServerOptions } from './server';

@@ -45,6 +45,21 @@ export type Schema = Record<Table, StoredRow> & {
     unsent: number;
     rejected: number;
   };
+  /** The part of a user that never reaches a device. */
+  accounts: {
+    user_id: string;
+    org_id: string;
+    email: string;
+    password_hash: string | null;
+    /** Tokens that were issued under an earlier password are void. */
+    password_set_at: number;
+    push_token: string | null;
+  };
+  /** `generation` is that of the newest refresh token that the device has shown. */
+  sign_ins: { id: string; generation: number; revoked: number; used_at: number };
+  codes: { owner: string; hash: string; expires_at: number };
+  attempts: { subject: string; period: number; tries: number };
+  server_state: { name: string; value: string };
 };
 
 export type Database = Kysely<Schema>;

@@ -104,4 +104,18 @@ export const first = [
     org_id text not null, user_id text not null, id text not null, last_sync_at text not null,
     unsent integer not null, rejected integer not null,
     primary key (user_id, id))`,
+
+  `create table accounts (
+    user_id text primary key, org_id text not null, email text not null unique,
+    password_hash text, password_set_at bigint not null, push_token text)`,
+  `create table sign_ins (
+    id text primary key, generation integer not null, revoked integer not null,
+    used_at bigint not null)`,
+  `create table codes (
+    owner text not null, hash text not null, expires_at bigint not null,
+    primary key (owner, hash))`,
+  `create table attempts (
+    subject text not null, period integer not null, tries integer not null,
+    primary key (subject, period))`,
+  'create table server_state (name text primary key, value text not null)',
 ];

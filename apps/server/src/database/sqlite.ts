@@ -1,0 +1,25 @@
+import Sqlite from 'better-sqlite3';
+import { SqliteDialect } from 'kysely';
+
+const CACHED_STATEMENTS = 500;
+// Longer statements are bulk inserts, whose text changes with the number of rows.
+const LONGEST_CACHED = 10_000;
+
+/** With WAL and `synchronous=FULL`, a commit returns only once it is on disk. */
+export function sqliteDialect(file: string) {
+  const database = new Sqlite(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('cache_size = -65536');
+
+  const statements = new Map<string, Sqlite.Statement<unknown[]>>();
+  function prepare(text: string) {
+    const statement = statements.get(text) ?? database.prepare(text);
+    statements.delete(text);
+    if (text.length <= LONGEST_CACHED) statements.set(text, statement);
+    const [leastRecent = ''] = statements.keys();
+    if (statements.size > CACHED_STATEMENTS) statements.delete(leastRecent);
+    return statement;
+  }
+  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
+}

@@ -1,0 +1,33 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { requireActive } from '../auth/accounts';
+import type { AuthContext } from '../auth/authContext';
+import { identify } from '../auth/signIns';
+import { ApiError } from './apiError';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: 'public' | 'admin';
+  }
+}
+
+/** Registers a subject's routes. Each needs a signed-in, active user unless marked as below. */
+export type Routes = (app: FastifyInstance, context: AuthContext) => void;
+
+export const ADMIN_ONLY = { config: { access: 'admin' } } as const;
+
+// This only stops floods, far above what an office sends. Guesses are counted per account.
+const rateLimit = { max: 600, timeWindow: '1 minute' };
+export const PUBLIC = { config: { access: 'public', rateLimit } } as const;
+
+/** Runs before the body is read. */
+export const checkAccess = (context: AuthContext) => async (request: FastifyRequest) => {
+  const { access } = request.routeOptions.config;
+  if (access === 'public') return;
+  const [, token = ''] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+  const { orgId, user } = (await identify(context, 'access', token)).account;
+  requireActive(user);
+  if (access === 'admin' && user.role !== 'admin') {
+    throw new ApiError(403, 'forbidden', 'Only an administrator can do this.');
+  }
+  request.caller = { orgId, user };
+};

@@ -1,0 +1,39 @@
+import { v7 as timeOrderedId } from 'uuid';
+import type { AuthContext } from './auth/authContext';
+import { randomCode } from './auth/codes';
+import { passwordHasher, type PasswordCost } from './auth/passwords';
+import { loadSigningKey } from './auth/tokens';
+import { openDatabase } from './database/open';
+import { buildApp, type HttpOptions } from './http/app';
+
+export interface ServerOptions extends HttpOptions {
+  /** A SQLite file, `:memory:` or a PostgreSQL URL. */
+  database: string;
+  /** By default one is generated and kept in the database. */
+  signingKey?: string;
+  setupCode?: string;
+  now?: () => number;
+  newId?: () => string;
+  passwordCost?: PasswordCost;
+  rateLimits?: boolean;
+}
+
+/** The whole server, ready for `app.listen` or `app.inject`. It starts no timer of its own. */
+export async function createServer(options: ServerOptions) {
+  const { db, feed, close: closeDatabase } = await openDatabase(options.database);
+  const context: AuthContext = {
+    db,
+    feed,
+    now: options.now ?? Date.now,
+    newId: options.newId ?? (() => timeOrderedId()),
+    signingKey: await loadSigningKey(db, options.signingKey),
+    passwords: passwordHasher(options.passwordCost ?? 'full'),
+    setupCode: options.setupCode ?? randomCode(5),
+    rateLimits: options.rateLimits ?? true,
+  };
+  const app = await buildApp(context, options);
+  app.addHook('onClose', closeDatabase);
+  return { app, context, close: () => app.close() };
+}
+
+export type Server = Awaited<ReturnType<typeof createServer>>;

@@ -1,0 +1,66 @@
+import { LIMITS, handoverBody, marksBody, pullQuery, pushBody, waitQuery } from '@ngo/domain';
+import { identify } from '../auth/signIns';
+import { ADMIN_ONLY, PUBLIC, type Routes } from '../http/access';
+import { ApiError } from '../http/apiError';
+import { read } from '../http/input';
+import { listDevices, recordSync } from './devices';
+import { listHeldChanges, receiveHandover } from './held';
+import { unknownMarks } from './marks';
+import { pull } from './pull';
+import { push } from './push';
+import { waitForChange } from './wait';
+
+const BATCH = { bodyLimit: LIMITS.pushBytes };
+
+export const syncRoutes: Routes = (app, context) => {
+  const { db } = context;
+
+  app.post('/sync/push', BATCH, ({ caller, body }) => push(context, caller, read(pushBody, body)));
+
+  app.get('/sync/pull', async ({ caller, query }) => {
+    const asked = read(pullQuery, query);
+    const page = await pull(context, caller, asked);
+    if (!page.has_more) await recordSync(context, caller, asked);
+    return page;
+  });
+
+  const waits = new Set<AbortController>();
+  let closing = false;
+  app.addHook('preClose', async () => {
+    closing = true;
+    for (const wait of waits) wait.abort();
+  });
+  app.get('/sync/wait', async ({ caller, query }, reply) => {
+    const { since, seconds } = read(waitQuery, query);
+    const wait = new AbortController();
+    const timer = setTimeout(() => wait.abort(), closing ? 0 : seconds * 1_000);
+    reply.raw.once('close', () => wait.abort());
+    waits.add(wait);
+    try {
+      return { changed: await waitForChange(context, caller, since, wait.signal) };
+    } finally {
+      clearTimeout(timer);
+      waits.delete(wait);
+    }
+  });
+
+  app.post('/sync/marks', PUBLIC, async ({ body }) => ({
+    unknown: await unknownMarks(db, read(marksBody, body).marks),
+  }));
+
+  app.post('/sync/handover', { ...PUBLIC, ...BATCH }, async ({ body }) => {
+    const { refresh_token, ops } = read(handoverBody, body);
+    const { account } = await identify(context, 'refresh', refresh_token);
+    if (account.user.status !== 'deactivated') {
+      throw new ApiError(403, 'forbidden', 'Only a deactivated user hands changes over.');
+    }
+    return receiveHandover(context, account, ops);
+  });
+
+  app.get('/devices', ADMIN_ONLY, async ({ caller }) => ({
+    devices: await listDevices(db, caller.orgId),
+  }));
+  app.get('/held-changes', ADMIN_ONLY, async ({ caller }) => ({
+    changes: await listHeldChanges(db, caller.orgId),
+  }));
+};

@@ -1,0 +1,67 @@
+import { assignmentsBody, inviteBody, organizationBody, userEditBody } from '@ngo/domain';
+import type { FastifyRequest } from 'fastify';
+import { ADMIN_ONLY, type Routes } from '../http/access';
+import { read, readId } from '../http/input';
+import type { Ledger } from '../records/ledger';
+import { writeRecords } from '../records/writeRecords';
+import { assignCommunities } from './assignments';
+import { grantCode } from './invitations';
+import { addUser, deactivateUser, editUser, reactivateUser } from './manage';
+import { editRow, requireRow } from './rows';
+
+export const userRoutes: Routes = (app, context) => {
+  const writing =
+    <T>(work: (ledger: Ledger, by: string, request: FastifyRequest) => Promise<T>) =>
+    async (request: FastifyRequest) => {
+      const { orgId, user } = request.caller;
+      const written = await writeRecords(context, orgId, (ledger) =>
+        work(ledger, user.id, request),
+      );
+      return written.outcome;
+    };
+
+  app.put(
+    '/organization',
+    ADMIN_ONLY,
+    writing(async (ledger, by, { body }) => {
+      await editRow(ledger, by, 'organizations', ledger.orgId, read(organizationBody, body));
+      return requireRow(ledger, 'organizations', ledger.orgId);
+    }),
+  );
+  app.post('/users', ADMIN_ONLY, ({ caller, body }) => {
+    const user = { ...read(inviteBody, body), status: 'invited' } as const;
+    return grantCode(context, caller.orgId, (ledger) =>
+      addUser(ledger, caller.user.id, context.newId(), user),
+    );
+  });
+  app.post('/users/:id/code', ADMIN_ONLY, (request) =>
+    grantCode(context, request.caller.orgId, (ledger) =>
+      requireRow(ledger, 'users', readId(request)),
+    ),
+  );
+  app.patch(
+    '/users/:id',
+    ADMIN_ONLY,
+    writing((ledger, by, request) =>
+      editUser(ledger, by, readId(request), read(userEditBody, request.body)),
+    ),
+  );
+  app.put(
+    '/users/:id/communities',
+    ADMIN_ONLY,
+    writing((ledger, by, request) => {
+      const { community_ids } = read(assignmentsBody, request.body);
+      return assignCommunities(ledger, by, readId(request), community_ids);
+    }),
+  );
+  app.post(
+    '/users/:id/deactivate',
+    ADMIN_ONLY,
+    writing((ledger, by, request) => deactivateUser(ledger, by, readId(request))),
+  );
+  app.post(
+    '/users/:id/reactivate',
+    ADMIN_ONLY,
+    writing((ledger, by, request) => reactivateUser(ledger, by, readId(request))),
+  );
+};
