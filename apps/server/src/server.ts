@@ -5,6 +5,7 @@ import { passwordHasher, type PasswordCost } from './auth/passwords';
 import { loadSigningKey } from './auth/tokens';
 import { openDatabase } from './database/open';
 import { buildApp, type HttpOptions } from './http/app';
+import { smtpMailer, type MailSettings } from './mail/mailer';
 
 export interface ServerOptions extends HttpOptions {
   /** A SQLite file, `:memory:` or a PostgreSQL URL. */
@@ -16,6 +17,7 @@ export interface ServerOptions extends HttpOptions {
   newId?: () => string;
   passwordCost?: PasswordCost;
   rateLimits?: boolean;
+  mail?: MailSettings;
 }
 
 /** The whole server, ready for `app.listen` or `app.inject`. It starts no timer of its own. */
@@ -30,9 +32,14 @@ export async function createServer(options: ServerOptions) {
     passwords: passwordHasher(options.passwordCost ?? 'full'),
     setupCode: options.setupCode ?? randomCode(5),
     rateLimits: options.rateLimits ?? true,
+    mailer:
+      options.mail && smtpMailer(options.mail, (err) => app.log.error({ err }, 'mail failed')),
   };
   const app = await buildApp(context, options);
-  app.addHook('onClose', closeDatabase);
+  app.addHook('onClose', async () => {
+    await context.mailer?.finish();
+    await closeDatabase();
+  });
   return { app, context, close: () => app.close() };
 }
 

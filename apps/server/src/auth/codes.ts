@@ -7,7 +7,7 @@ import { ApiError } from '../http/apiError';
 const ALPHABET = 'CDFGHJKMNPQRTVWX34679';
 export const CODE_LIFETIME = { invitation: 7 * DAY, reset: 2 * HOUR, setup: DAY };
 
-type Store = Pick<Context, 'db' | 'now'>;
+export type Store = Pick<Context, 'db' | 'now'>;
 
 export function randomCode(groups = 3) {
   const group = () => [0, 1, 2].map(() => ALPHABET[randomInt(ALPHABET.length)]).join('');

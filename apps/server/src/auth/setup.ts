@@ -1,6 +1,5 @@
 import type { setupBody } from '@ngo/domain';
 import type * as z from 'zod';
-import type { Context } from '../context';
 import type { Database } from '../database/schema';
 import { claimState, readState } from '../database/serverState';
 import { writeRecords } from '../records/writeRecords';
@@ -9,7 +8,7 @@ import { addRow } from '../users/rows';
 import { storePassword } from './accounts';
 import { countAttempt } from './attempts';
 import type { AuthContext } from './authContext';
-import { hashCode, invalidCode, issueCode, redeemCode } from './codes';
+import { hashCode, invalidCode, issueCode, redeemCode, type Store } from './codes';
 import { startSignIn } from './signIns';
 
 const SETUP = 'setup';
@@ -18,7 +17,7 @@ const FIRST_ORGANIZATION = 'first-organization';
 export const hasOrganization = async (db: Database) => !!(await readState(db, FIRST_ORGANIZATION));
 
 /** A code for one more organization on this server. */
-export const issueSetupCode = (context: Context) => issueCode(context, SETUP, 'setup');
+export const issueSetupCode = (store: Store) => issueCode(store, SETUP, 'setup');
 
 export async function setUp(context: AuthContext, body: z.infer<typeof setupBody>, ip: string) {
   const forgive = await countAttempt(context, SETUP, ip);

@@ -6,12 +6,10 @@ import type { Database } from './schema';
 const MIGRATIONS = [first];
 const MIGRATION_LOCK = 4_000_001;
 
-export async function readSchemaVersion(db: Database) {
-  const { rows } = await sql<{ version: number }>`select version from migrations`.execute(db);
-  if (rows.length > MIGRATIONS.length) {
+export function requireKnownVersion(version: number) {
+  if (version > MIGRATIONS.length) {
     throw new OperatorError('This database is from a newer release. Upgrade ngo-management.');
   }
-  return rows.length;
 }
 
 /** Applies what is missing in one transaction, one process at a time. */
@@ -21,7 +19,8 @@ export function migrate(database: Database, engine: 'sqlite' | 'postgres') {
       await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(db);
     }
     await sql`create table if not exists migrations (version integer primary key)`.execute(db);
-    let version = await readSchemaVersion(db);
+    let version = (await sql`select version from migrations`.execute(db)).rows.length;
+    requireKnownVersion(version);
     for (const statements of MIGRATIONS.slice(version)) {
       for (const statement of statements) await sql.raw(statement).execute(db);
       await sql`insert into migrations values (${++version})`.execute(db);

@@ -19,3 +19,16 @@ export async function claimState(db: Database, name: string, value: string) {
     .executeTakeFirst();
   return claimed !== undefined;
 }
+
+/** Replaces a value, and tells whether it differed. */
+export async function advanceState(db: Database, name: string, value: string) {
+  const advanced = await db
+    .insertInto('server_state')
+    .values({ name, value })
+    .onConflict((conflict) =>
+      conflict.column('name').doUpdateSet({ value }).where('server_state.value', '!=', value),
+    )
+    .returning('name')
+    .executeTakeFirst();
+  return advanced !== undefined;
+}

@@ -1,7 +1,8 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-export interface LogDestination {
-  write(line: string): void;
+export interface LogOptions {
+  level: 'error' | 'warn' | 'info';
+  stream: { write(line: string): void };
 }
 
 /** An error's message can quote the values it failed on, so only its kind and place are logged. */
@@ -11,8 +12,8 @@ function describeError(error: Error & { code?: string }) {
   return { type: error.name, code: error.code, message: '', stack };
 }
 
-export const loggerOptions = (stream: LogDestination) => ({
-  stream,
+export const loggerOptions = (options: LogOptions) => ({
+  ...options,
   serializers: { err: describeError },
 });
 

@@ -1,12 +1,16 @@
+import type { Row, inviteBody } from '@ngo/domain';
+import type * as z from 'zod';
 import type { AuthContext } from '../auth/authContext';
 import { issueCode, voidCodes } from '../auth/codes';
 import { ApiError } from '../http/apiError';
+import type { Caller } from '../http/caller';
 import type { Ledger } from '../records/ledger';
 import { writeRecords } from '../records/writeRecords';
-import type { Row } from '@ngo/domain';
+import { addUser } from './manage';
+import { requireRow } from './rows';
 
 /** Replaces the codes of the user that `pick` gives, and mails the new one where there is mail. */
-export async function grantCode(
+async function grantCode(
   context: AuthContext,
   orgId: string,
   pick: (ledger: Ledger) => Promise<Row<'users'>>,
@@ -24,3 +28,11 @@ export async function grantCode(
   context.mailer?.sendCode(letter);
   return { id: letter.id, code: letter.code };
 }
+
+export const inviteUser = (context: AuthContext, by: Caller, user: z.infer<typeof inviteBody>) =>
+  grantCode(context, by.orgId, (ledger) =>
+    addUser(ledger, by.user.id, context.newId(), { ...user, status: 'invited' }),
+  );
+
+export const renewCode = (context: AuthContext, by: Caller, userId: string) =>
+  grantCode(context, by.orgId, (ledger) => requireRow(ledger, 'users', userId));

@@ -5,8 +5,8 @@ import { read, readId } from '../http/input';
 import type { Ledger } from '../records/ledger';
 import { writeRecords } from '../records/writeRecords';
 import { assignCommunities } from './assignments';
-import { grantCode } from './invitations';
-import { addUser, deactivateUser, editUser, reactivateUser } from './manage';
+import { inviteUser, renewCode } from './invitations';
+import { deactivateUser, editUser, reactivateUser } from './manage';
 import { editRow, requireRow } from './rows';
 
 export const userRoutes: Routes = (app, context) => {
@@ -28,16 +28,11 @@ export const userRoutes: Routes = (app, context) => {
       return requireRow(ledger, 'organizations', ledger.orgId);
     }),
   );
-  app.post('/users', ADMIN_ONLY, ({ caller, body }) => {
-    const user = { ...read(inviteBody, body), status: 'invited' } as const;
-    return grantCode(context, caller.orgId, (ledger) =>
-      addUser(ledger, caller.user.id, context.newId(), user),
-    );
-  });
+  app.post('/users', ADMIN_ONLY, ({ caller, body }) =>
+    inviteUser(context, caller, read(inviteBody, body)),
+  );
   app.post('/users/:id/code', ADMIN_ONLY, (request) =>
-    grantCode(context, request.caller.orgId, (ledger) =>
-      requireRow(ledger, 'users', readId(request)),
-    ),
+    renewCode(context, request.caller, readId(request)),
   );
   app.patch(
     '/users/:id',
