@@ -33,7 +33,9 @@ export const refreshBody = z.object({ refresh_token: token });
 export const resetBody = z.object({ email });
 export const activateBody = z.object({ email, code, password: newPassword });
 export const passwordBody = z.object({ current_password: password, password: newPassword });
-export const pushTokenBody = z.object({ push_token: token.nullable() });
+export const pushTokenBody = z.object({
+  push_token: token.regex(/^[ -~]+$/, 'A push token is ASCII text.').nullable(),
+});
 export const inviteBody = z.object({ name, email, role: users.fields.role.schema });
 export const userEditBody = inviteBody.pick({ name: true, role: true }).partial();
 export const assignmentsBody = z.object({ community_ids: z.array(id).max(10_000) });
