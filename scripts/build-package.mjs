@@ -1,6 +1,6 @@
 // npm's `prepare` step: builds what `npm pack` and an install from git put in the package.
 import { execSync } from 'node:child_process';
-import { readFileSync, readdirSync, realpathSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync, realpathSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const OUTPUT = 'apps/server/dist';
@@ -9,6 +9,12 @@ const OUTPUT = 'apps/server/dist';
 const { npm_command: command, npm_config_local_prefix: project = '.' } = process.env;
 if (command !== 'pack' && command !== 'publish' && realpathSync(project) === realpathSync('.')) {
   process.exit();
+}
+
+// npm would leave a link to its temporary clone in place of the package.
+if (process.env.npm_config_global === 'true' && !existsSync('node_modules')) {
+  console.error('Install from git without --global, or run `npm pack` in a clone.');
+  process.exit(1);
 }
 
 // Standard output is left to `npm pack`, which prints the tarball's name there.

@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { serveCommand } from './support/command';
 
-async function startMailServer() {
+async function startMailServer(host = '127.0.0.1') {
   const letters = [];
   const smtp = new SMTPServer({
     allowInsecureAuth: true,
@@ -29,7 +29,7 @@ async function startMailServer() {
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
-  const SMTP_URL = `smtp://office%40example.org:p%40ss@127.0.0.1:${smtp.server.address().port}`;
+  const SMTP_URL = `smtp://office%40example.org:p%40ss@${host}:${smtp.server.address().port}`;
   const server = await serveCommand({ SMTP_URL, PUBLIC_URL: 'https://ngo.example.org' });
   const letter = (place) => vi.waitUntil(() => letters[place], 10_000);
   return { ...server, admin: await server.guest.setUp(), letters, letter };
@@ -66,4 +66,12 @@ test('when mail fails the administrator still has the code, and the log no addre
   const { stdout } = await stop();
   expect(stdout).toContain('mail failed');
   expect(stdout).not.toContain('gone@');
+});
+
+test('no code goes unencrypted to a mail server that is not named as this machine', async () => {
+  // This address still leads to the test's own mail server, which offers no TLS.
+  const { admin, letters, stop } = await startMailServer('0.0.0.0');
+  await admin.invite('ravi@example.org');
+  expect((await stop()).stdout).toContain('"code":"ETLS"');
+  expect(letters).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { issueCode } from '../src/auth/codes';
 import { ORGANIZATION, PASSWORD, refusal, upsert } from './support/client';
 import { startOrganization } from './support/server';
 
@@ -31,6 +32,16 @@ test('deactivation holds from the next request, and reactivation undoes it', asy
 
   await admin.ok('POST', `/users/${worker.id}/reactivate`);
   expect((await (await guest.logIn(email)).pull()).communities).toHaveLength(1);
+});
+
+test('a reset code that crosses a deactivation does not undo it', async () => {
+  const { admin, worker, guest, context } = await startOrganization();
+  await admin.ok('POST', `/users/${worker.id}/deactivate`);
+  const code = await issueCode(context, worker.id, 'reset');
+  const body = { email: 'worker@example.org', code, password: PASSWORD };
+  expect(await guest.call('POST', '/auth/activate', body)).toMatchObject(
+    refusal(400, 'invalid_code'),
+  );
 });
 
 test('someone who never chose a password is reactivated as invited', async () => {

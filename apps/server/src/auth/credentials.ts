@@ -70,7 +70,8 @@ export async function activate(
   const { id } = account.user;
   const { outcome: setAt } = await writeRecords(context, account.orgId, async (ledger) => {
     const { db } = ledger;
-    if (!(await redeemCode({ ...context, db }, id, code))) throw invalidCode();
+    const isDeactivated = (await ledger.get('users', id))?.status === 'deactivated';
+    if (isDeactivated || !(await redeemCode({ ...context, db }, id, code))) throw invalidCode();
     await voidCodes(db, id);
     await editRow(ledger, id, 'users', id, { status: 'active' });
     return storePassword(db, account, hash, context.now());
