@@ -1,0 +1,23 @@
+export { Client, type ClientState } from './accounts/client';
+export type { Account } from './accounts/vault';
+export type { Workspace } from './accounts/workspace';
+export type { Api } from './api/api';
+export { CallError, hasCode } from './api/callError';
+export { readServerAddress } from './api/serverAddress';
+export type { Observable } from './observable';
+export type { Editor } from './outbox/editor';
+export { toOperation, type Entry, type EntryState } from './outbox/entries';
+export type { SyncMark } from './outbox/overlays';
+export type { Repairs } from './outbox/repairs';
+export { titleOf } from './outbox/title';
+export type * from './ports';
+export { readDraft } from './store/drafts';
+export { recordSource } from './store/rows';
+export type { Reader } from './store/store';
+export { NOTICEABLE_OFFSET } from './sync/serverClock';
+export type { SyncStatus } from './sync/status';
+export type { SessionEnd } from './sync/syncer';
+export { axiosHttp, systemClock } from './systemPorts';
+
+export * from './queries/outbox';
+export * from './queries/select';

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { Refusal } from '../rules/refusal';
 import type { Problems, Values } from './entity';
 import { ENTITIES, type FieldValues } from './registry';
 import type { Table } from './tables';
@@ -26,6 +27,14 @@ export function readValues(table: Table, input: Input, today: string, stored?: V
     if (problem) problems[name] ??= problem;
   }
   return { values, problems };
+}
+
+/** As `readValues`, but the first problem is thrown as a `Refusal`. */
+export function requireValues(table: Table, input: Input, today: string, stored?: Values): Values {
+  const { values, problems } = readValues(table, input, today, stored);
+  const [problem] = Object.entries(problems);
+  if (problem) throw new Refusal('invalid', problem[1], problem[0]);
+  return values;
 }
 
 /** A table's rules as one schema, for a form's resolver. */

@@ -1,7 +1,7 @@
 import type { Values } from '../entities/entity';
 import { COLUMNS, COMMUNITY_COLUMN, ENTITIES, type AnyRow, type Row } from '../entities/registry';
 import type { Table } from '../entities/tables';
-import { readValues, type Input } from '../entities/validation';
+import { requireValues, type Input } from '../entities/validation';
 import { planDeletion } from './deletion';
 import { planDonorStage } from './donorStage';
 import { checkLinks } from './links';
@@ -59,10 +59,7 @@ async function planUpsert(
 ) {
   const { table, row_id: id } = change;
   checkColumns(change, stored);
-  const { values, problems } = readValues(table, change.payload, today, stored);
-  const [problem] = Object.entries(problems);
-  if (problem) throw new Refusal('invalid', problem[1], problem[0]);
-
+  const values = requireValues(table, change.payload, today, stored);
   const changed = Object.fromEntries(
     Object.entries(values).filter(([name, value]) => !stored || stored[name] !== value),
   );

@@ -1,0 +1,42 @@
+import { DAY } from '@ngo/domain';
+import type { Sql } from '../ports';
+import { IN_LIST, putObjects } from '../store/rows';
+import type { Reader } from '../store/store';
+import type { Entry } from './entries';
+import type { Overlay } from './overlays';
+import type { RowKey } from './rowKey';
+
+const KEPT_FOR = 90 * DAY;
+
+/** An accepted change, kept in case the server is restored to a time before it. */
+export interface JournalRecord {
+  entry: Entry;
+  overlays: [RowKey, Overlay][];
+}
+
+export async function addToJournal(sql: Sql, records: JournalRecord[], mark: string, now: number) {
+  await sql.run('delete from journal where acknowledged_at < ?', [now - KEPT_FOR]);
+  const rows = records.map((record) => ({
+    position: record.entry.position,
+    mark,
+    acknowledged_at: now,
+    record: JSON.stringify(record),
+  }));
+  await putObjects(sql, 'journal', rows);
+}
+
+/** The commits that took this device's changes, oldest first. */
+export async function journalMarks(sql: Reader): Promise<string[]> {
+  const rows = await sql.all<{ mark: string }>(
+    'select mark from journal group by mark order by max(acknowledged_at), max(position)',
+  );
+  return rows.map((row) => row.mark);
+}
+
+export async function takeFromJournal(sql: Sql, marks: string[]): Promise<JournalRecord[]> {
+  const rows = await sql.all<{ record: string }>(
+    `delete from journal where mark ${IN_LIST} returning record`,
+    [JSON.stringify(marks)],
+  );
+  return rows.map((row) => JSON.parse(row.record) as JournalRecord);
+}

@@ -1,0 +1,80 @@
+// Frozen once released. Synced columns have no type, so SQLite keeps each value as it is given.
+
+const synced = (table: string, columns: string, ...indexes: string[]) => [
+  `create table "${table}" (
+    id text primary key, created_at, updated_at, created_by, version, deleted, ${columns})`,
+  ...indexes.map(
+    (key) => `create index ${table}_by_${key.replaceAll(', ', '_')} on "${table}" (${key})`,
+  ),
+];
+
+export const first = [
+  ...synced('organizations', 'name, country, currency, time_zone'),
+  ...synced('users', 'name, email, role, status, search'),
+  ...synced('communities', 'name, type, district, lat, lng, notes, search'),
+  ...synced('community_assignments', 'user_id, community_id', 'user_id', 'community_id'),
+  ...synced('service_types', 'name, unit, active, search'),
+  ...synced('initiatives', 'name, goal, target, status, search'),
+  ...synced(
+    'households',
+    `community_id, head_name, address, lat, lng, gps_accuracy_m, phone, income_band, notes,
+    merged_into, trail, search`,
+    'community_id, deleted, search',
+  ),
+  ...synced(
+    'members',
+    `community_id, household_id, name, gender, birth_date, age_approx, age_given_on, relation,
+    id_number, disability, phone, is_beneficiary, presence, presence_date, merged_into, trail,
+    search`,
+    'household_id',
+  ),
+  ...synced('groups', 'community_id, name, purpose, search', 'community_id'),
+  ...synced('group_members', 'community_id, group_id, member_id', 'group_id', 'member_id'),
+  ...synced(
+    'service_requests',
+    `community_id, household_id, member_id, service_type_id, description, priority, assignee_id,
+    due_date, status, resolved_at, closed_at, trail, search`,
+    'household_id',
+    'member_id',
+  ),
+  ...synced(
+    'request_updates',
+    'community_id, request_id, note, from_status, to_status, follows_id, outcome, request_version',
+    'request_id',
+  ),
+  ...synced(
+    'service_records',
+    `community_id, household_id, member_id, service_type_id, request_id, initiative_id, date,
+    quantity, notes, trail`,
+    'household_id',
+    'member_id',
+  ),
+  ...synced(
+    'trainings',
+    'community_id, title, initiative_id, start, "end", facilitator, search',
+    'community_id',
+  ),
+  ...synced('sessions', 'community_id, training_id, date, topic, lat, lng', 'training_id'),
+  ...synced(
+    'attendance',
+    'community_id, session_id, member_id, guest_name',
+    'session_id',
+    'member_id',
+  ),
+  ...synced('donors', 'name, kind, phone, email, stage, lead_source, search'),
+  ...synced('contributions', 'donor_id, date, amount, in_kind, initiative_id', 'donor_id'),
+  ...synced('interactions', 'donor_id, date, channel, note, follow_up', 'donor_id'),
+
+  `create table outbox (
+    position integer primary key, op_id text not null unique, "table" text not null,
+    row_id text not null, op text not null, payload text not null, base_version integer not null,
+    state text not null, error text, tries integer not null, details text not null)`,
+  'create index outbox_by_state on outbox (state)',
+  `create table journal (
+    position integer primary key, mark text not null, acknowledged_at integer not null,
+    record text not null)`,
+  'create index journal_by_time on journal (acknowledged_at)',
+  'create table layers (key text primary key, server text, overlays text not null, sync_mark text)',
+  'create table settings (key text primary key, value text not null)',
+  'create table drafts (key text primary key, value text not null)',
+];

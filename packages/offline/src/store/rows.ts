@@ -1,0 +1,87 @@
+import {
+  COLUMNS,
+  fromStored,
+  toStored,
+  type AnyRow,
+  type Cell,
+  type Columns,
+  type RecordSource,
+  type Row,
+  type Table,
+} from '@ngo/domain';
+import type { Sql } from '../ports';
+import { searchColumn } from './searchText';
+import type { Reader } from './store';
+
+const ROWS_A_STATEMENT = 250;
+
+/** SQL for "is one of", with the list given as one JSON parameter. */
+export const IN_LIST = 'in (select value from json_each(?))';
+
+/** Inserts or replaces many rows in few calls, because on a phone the calls are the cost. */
+export async function putColumns(sql: Sql, table: string, columns: Columns) {
+  const names = Object.keys(columns);
+  const cells = Object.values(columns);
+  const count = cells[0]?.length ?? 0;
+  const head = `insert or replace into "${table}" ("${names.join('","')}") values `;
+  const slots = `(${names.map(() => '?').join()})`;
+  for (let start = 0; start < count; start += ROWS_A_STATEMENT) {
+    const end = Math.min(count, start + ROWS_A_STATEMENT);
+    const params: Cell[] = [];
+    for (let row = start; row < end; row++) {
+      for (const column of cells) params.push(column[row] ?? null);
+    }
+    await sql.run(
+      head +
+        Array(end - start)
+          .fill(slots)
+          .join(),
+      params,
+    );
+  }
+}
+
+export const toColumns = <T>(names: string[], rows: T[], cell: (row: T, name: string) => Cell) =>
+  Object.fromEntries(names.map((name) => [name, rows.map((row) => cell(row, name))]));
+
+export const putObjects = (sql: Sql, table: string, rows: Record<string, Cell>[]) =>
+  putColumns(
+    sql,
+    table,
+    toColumns(Object.keys(rows[0] ?? {}), rows, (row, name) => row[name] ?? null),
+  );
+
+/** Stores synced rows. Columns that a newer server added are left out. */
+export function putSynced(sql: Sql, table: Table, columns: Columns) {
+  const known = Object.fromEntries(COLUMNS[table].map((name) => [name, columns[name] ?? []]));
+  const search = searchColumn(table, known);
+  return putColumns(sql, table, search ? { ...known, search } : known);
+}
+
+export const putRows = (sql: Sql, table: Table, rows: AnyRow[]) =>
+  putSynced(
+    sql,
+    table,
+    toColumns(COLUMNS[table], rows, (row, name) => toStored(row[name])),
+  );
+
+export async function dropRows(sql: Sql, table: Table, ids: string[]) {
+  if (ids.length === 0) return;
+  await sql.run(`delete from "${table}" where id ${IN_LIST}`, [JSON.stringify(ids)]);
+}
+
+export async function rowsWhere<T extends Table>(
+  sql: Reader,
+  table: T,
+  condition: string,
+  params: Cell[],
+): Promise<Row<T>[]> {
+  const rows = await sql.all<object>(`select * from "${table}" where ${condition}`, params);
+  return rows.map((row) => fromStored(table, row));
+}
+
+/** The rows that this device shows, for the rules to read. */
+export const recordSource = (sql: Reader): RecordSource => ({
+  get: async (table, id) => (await rowsWhere(sql, table, 'id = ?', [id]))[0],
+  linkedTo: (table, field, id) => rowsWhere(sql, table, `"${field}" = ?`, [id]),
+});

@@ -1,0 +1,32 @@
+import { foldText, type Cell, type Columns, type Table } from '@ngo/domain';
+
+/** What goes into each table's `search` column. The name leads, so the column also sorts by it. */
+const SEARCHED: Partial<Record<Table, string[]>> = {
+  users: ['name'],
+  communities: ['name', 'district'],
+  service_types: ['name'],
+  initiatives: ['name'],
+  households: ['head_name', 'address', 'phone'],
+  members: ['name', 'phone', 'id_number'],
+  groups: ['name'],
+  service_requests: ['description'],
+  trainings: ['title'],
+  donors: ['name', 'email', 'phone'],
+};
+
+/** Numbers are found whatever spaces and dashes they were written with. */
+export const withoutSeparators = (text: string) => text.replace(/[\s().\-/+]/g, '');
+
+export function searchColumn(table: Table, columns: Columns): Cell[] | undefined {
+  const fields = SEARCHED[table];
+  if (!fields) return undefined;
+  return columns.id?.map((_, index) => {
+    let text = '';
+    for (const field of fields) {
+      const value = columns[field]?.[index] as string | null;
+      if (!value) continue;
+      text += `${foldText(field === 'id_number' ? withoutSeparators(value) : value)}\n`;
+    }
+    return text;
+  });
+}

@@ -1,0 +1,78 @@
+import { Observable } from '../observable';
+import type { Sql } from '../ports';
+import { first } from './migrations/001-first';
+
+const MIGRATIONS = [first];
+
+export type Reader = Pick<Sql, 'all'>;
+
+/** The device's database behind one serial queue, since overlapping transactions are not atomic. */
+export class Store {
+  /** Rises with each commit that screens may show. */
+  readonly revision = new Observable(0);
+  private tail: Promise<unknown> = Promise.resolve();
+  private closed = false;
+
+  private constructor(private readonly sql: Sql) {}
+
+  static async open(sql: Sql, migrations = MIGRATIONS): Promise<Store> {
+    const store = new Store(sql);
+    try {
+      await store.write(async () => {
+        const [row] = await sql.all<{ user_version: number }>('pragma user_version');
+        const applied = row?.user_version ?? 0;
+        if (applied === migrations.length) return;
+        if (applied > migrations.length) {
+          throw new Error('This data was saved by a newer version of the app. Update the app.');
+        }
+        const statements = migrations.slice(applied).flat();
+        await sql.exec([...statements, `pragma user_version = ${migrations.length}`].join(';\n'));
+      });
+    } catch (error) {
+      await sql.close();
+      throw error;
+    }
+    return store;
+  }
+
+  read<T>(query: (sql: Reader) => Promise<T>): Promise<T> {
+    return this.enqueue(() => query(this.sql));
+  }
+
+  /** One transaction. A `quiet` one changes nothing that a query shows. */
+  write<T>(work: (sql: Sql) => Promise<T>, { quiet = false } = {}): Promise<T> {
+    return this.enqueue(async () => {
+      await this.sql.exec('begin');
+      let outcome: T;
+      try {
+        outcome = await work(this.sql);
+        await this.sql.exec('commit');
+      } catch (error) {
+        // On a full disk SQLite has rolled back by itself, and that first error is the one to tell.
+        await this.sql.exec('rollback').catch(() => {});
+        throw error;
+      }
+      if (!quiet) this.revision.set(this.revision.get() + 1);
+      return outcome;
+    });
+  }
+
+  /** Closes after `lastLook`, with no write between the two. */
+  close<T>(lastLook?: (sql: Reader) => Promise<T>): Promise<T | undefined> {
+    return this.enqueue(async () => {
+      const seen = await lastLook?.(this.sql);
+      this.closed = true;
+      await this.sql.close();
+      return seen;
+    });
+  }
+
+  private enqueue<T>(job: () => Promise<T>): Promise<T> {
+    const outcome = this.tail.then(() => {
+      if (this.closed) throw new Error('You are signed out.');
+      return job();
+    });
+    this.tail = outcome.catch(() => {});
+    return outcome;
+  }
+}

@@ -1,0 +1,68 @@
+import { Refusal, toTimestamp } from '@ngo/domain';
+import { hasCode, type CallError } from '../api/callError';
+import { countEntries, readEntries } from '../outbox/entries';
+import { readSettings, writeSettings } from '../store/settings';
+import { handOver } from './handover';
+import type { Link } from './link';
+import { pull } from './pull';
+import { push } from './push';
+import { startOver } from './restore';
+import { trueTime } from './serverClock';
+
+export interface CycleOptions {
+  skipBackoff: boolean;
+}
+
+/** Queues again what was rejected for want of a parent that has since arrived, or was merged. */
+async function retryOrphans(link: Link): Promise<boolean> {
+  const rejected = await link.store.read((sql) => readEntries(sql, `state = 'rejected'`));
+  let retried = false;
+  for (const { op_id, rejection } of rejected) {
+    if (rejection?.reason !== 'parent_missing' && rejection?.reason !== 'parent_deleted') continue;
+    try {
+      await link.repair((repairs) => repairs.retry(op_id));
+      retried = true;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+  return retried;
+}
+
+async function pushAndPull(link: Link, options: CycleOptions) {
+  const { unsent } = await link.store.read(countEntries);
+  const leftBehind = unsent > 0 ? await push(link, options) : undefined;
+  await pull(link);
+  return leftBehind;
+}
+
+async function exchange(link: Link, options: CycleOptions): Promise<CallError | undefined> {
+  const { store, ports } = link;
+  if ((await store.read(readSettings)).recovering) await pull(link);
+  let leftBehind = await pushAndPull(link, options);
+  if (await retryOrphans(link)) leftBehind = await pushAndPull(link, options);
+
+  await store.write(
+    async (sql) => {
+      if ((await readEntries(sql, 'tries > 0')).length > 0) return;
+      const { clock } = await readSettings(sql);
+      await writeSettings(sql, { lastSyncAt: toTimestamp(trueTime(clock, ports.clock.now())) });
+    },
+    { quiet: true },
+  );
+  return leftBehind;
+}
+
+/** One sync. Throws what stopped it; gives the error of a change that it had to leave behind. */
+export async function runCycle(link: Link, options: CycleOptions): Promise<CallError | undefined> {
+  try {
+    return await exchange(link, options).catch(async (error: unknown) => {
+      if (!hasCode(error, 'server_restored')) throw error;
+      await startOver(link);
+      return exchange(link, { skipBackoff: true });
+    });
+  } catch (error) {
+    if (hasCode(error, 'deactivated')) await handOver(link);
+    throw error;
+  }
+}
