@@ -1,19 +1,20 @@
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { deviceClient } from '@/client';
 import { ConfirmProvider, ToastHost } from '@/components';
 import { ErrorBoundary } from '@/ErrorBoundary';
 import { Gate } from '@/Gate';
 import { ThemeProvider } from '@/theme';
 
-export function App() {
+export function App({ client = deviceClient }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ThemeProvider>
           <ConfirmProvider>
             <ErrorBoundary>
-              <Gate />
+              <Gate client={client} />
             </ErrorBoundary>
           </ConfirmProvider>
           <ToastHost />

@@ -13,7 +13,11 @@ const project = (platform) => ({
   displayName: platform,
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Jest has no XMLHttpRequest, so axios reaches the test server through Node.
+    '^axios$': require.resolve('axios'),
+  },
   transformIgnorePatterns: [`/node_modules/(?!${sourcePackages.join('|')})`],
 });
 

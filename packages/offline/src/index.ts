@@ -21,3 +21,5 @@ export { axiosHttp, systemClock } from './systemPorts';
 
 export * from './queries/outbox';
 export * from './queries/select';
+export * from './queries/communities';
+export * from './queries/home';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { Chip } from './Chip';
-import { Row } from './layout';
 
 export interface Option<Value> {
   value: Value;
@@ -23,7 +22,7 @@ export interface ChoiceProps<Value> {
 /** One choice among a few. */
 export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
-    <Row wrap role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -33,7 +32,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProp
           onPress={() => onChange(option.value)}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -53,7 +52,7 @@ export function FilterBar({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  group: { rowGap: 0 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   barContent: { gap: space.sm, paddingHorizontal: space.lg },
 });

@@ -25,7 +25,7 @@ export function CountTile({ label, count, icon, onPress }: Props) {
       accessible
       role={onPress ? 'button' : 'group'}
       aria-label={`${label}: ${figure ?? t.common.loading}`}
-      style={[styles.tile, { flexBasis: 100 * fontScale }]}
+      style={[styles.tile, { flexBasis: 90 * fontScale }]}
       {...(onPress && { onPress })}
     >
       {icon && <Icon name={icon} color="primary" />}

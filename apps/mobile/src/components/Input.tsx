@@ -52,7 +52,10 @@ export const useInputStyles = makeStyles((colors) => ({
   },
   round: { borderRadius: radius.round, paddingLeft: space.lg },
   focus: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.tones.danger.text },
+  invalid: {
+    borderColor: colors.tones.danger.text,
+    boxShadow: `0 0 0 1px ${colors.tones.danger.text}`,
+  },
   text: {
     ...typography.body,
     flex: 1,

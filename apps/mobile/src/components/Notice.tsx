@@ -56,5 +56,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   text: { gap: space.xs },
-  action: { alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -space.sm },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    paddingHorizontal: 0,
+    marginVertical: -space.sm,
+  },
 });

@@ -47,7 +47,9 @@ export function PagedList<Item>(props: Props<Item>) {
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}
         ItemSeparatorComponent={dense ? undefined : Gap}
-        ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+        ListHeaderComponent={
+          header ? <Stack style={!dense && styles.header}>{header}</Stack> : null
+        }
         ListEmptyComponent={failure ? null : list.items ? empty : <Skeleton />}
         ListFooterComponent={<View style={styles.footer}>{failure ?? nextPage}</View>}
         onEndReached={list.loadMore}

@@ -1,3 +1,4 @@
+import type { SyncMark } from '@ngo/offline';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { radius, space, usePalette, type Tone } from '@/theme';
@@ -16,9 +17,14 @@ export function Pill({ label, tone = 'neutral' }: { label: string; tone?: Tone }
   );
 }
 
-/** Marks a record that has changes the server has not accepted yet. */
-export function UnsentMark({ unsent }: { unsent: boolean | number | undefined }) {
-  return unsent ? <Pill label={t.common.unsent} tone="warning" /> : null;
+/** Marks a record that has changes the server has not accepted. */
+export function UnsentMark({ row }: { row: { sync_mark: SyncMark } }) {
+  if (!row.sync_mark) return null;
+  return row.sync_mark === 'rejected' ? (
+    <Pill label={t.common.rejected} tone="danger" />
+  ) : (
+    <Pill label={t.common.unsent} tone="warning" />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { TabView } from 'react-native-tab-view';
 import { makeStyles, space } from '@/theme';
-import { Fill } from './layout';
+import { TabScene } from './TabScene';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,9 +24,15 @@ export function TopTabs({ tabs, initial }: { tabs: Tab[]; initial?: string }) {
   return (
     <TabView
       lazy
+      // A browser scrolls sideways for good if something takes the focus during the slide.
+      animationEnabled={Platform.OS !== 'web'}
       navigationState={{ index, routes: tabs.map(({ key }) => ({ key })) }}
       onIndexChange={(next) => setCurrent(tabs[next]?.key)}
-      renderScene={({ route }) => <Fill>{tabs.find(({ key }) => key === route.key)?.content}</Fill>}
+      renderScene={({ route }) => (
+        <TabScene current={route.key === tabs[index]?.key}>
+          {tabs.find(({ key }) => key === route.key)?.content}
+        </TabScene>
+      )}
       renderTabBar={({ jumpTo }) => (
         <ScrollView
           horizontal

@@ -13,7 +13,7 @@ interface Options {
 }
 
 export function toast(message: string, { tone = 'success', onPress }: Options = {}): void {
-  const visibilityTime = tone === 'success' ? 2500 : 7000;
+  const visibilityTime = onPress || tone === 'danger' ? 7000 : 2500;
   Toast.show({ type: 'message', text1: message, visibilityTime, props: { tone, onPress } });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -25,7 +25,7 @@ function Message({ text1, isVisible, hide, props }: ToastConfigParams<Options>) 
   return (
     <Pressable
       role={onPress ? 'button' : 'alert'}
-      style={styles.toast}
+      style={[styles.toast, !onPress && styles.passive]}
       onPress={() => {
         hide();
         onPress?.();
@@ -41,22 +41,25 @@ function Message({ text1, isVisible, hide, props }: ToastConfigParams<Options>) 
 
 const config: ToastConfig = { message: (params) => <Message {...params} /> };
 
-/** Toasts lie over the header's title, clear of its buttons and of the controls at the bottom. */
+/** Toasts lie over the header, where they hide no content, and let taps through to it. */
 export function ToastHost() {
   return <Toast config={config} topOffset={useSafeAreaInsets().top + space.xs} />;
 }
 
 const useStyles = makeStyles((colors) => ({
+  passive: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    width: '70%',
-    maxWidth: 420,
+    width: '96%',
+    maxWidth: 480,
     minHeight: 48,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: raisedShadow,
   },

@@ -1,3 +1,4 @@
+import type { Databases } from '@ngo/offline';
 import { getRandomBytes } from 'expo-crypto';
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { secrets } from './secrets';
@@ -13,14 +14,14 @@ async function cipherKey(name: string): Promise<string> {
   return key;
 }
 
-export const databases = {
-  async open(name: string) {
+export const databases: Databases = {
+  async open(name) {
     // A raw key skips SQLCipher's slow key derivation, which only a password needs.
     const key = `PRAGMA key = "x'${await cipherKey(name)}'";`;
-    return connect(`${name}.db`, `${key} PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;`);
+    return connect(name, `${key} PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;`);
   },
   async remove(name: string): Promise<void> {
-    await deleteDatabaseAsync(`${name}.db`);
+    await deleteDatabaseAsync(name);
     await secrets.remove(keyName(name));
   },
 };

@@ -1,8 +1,8 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
-import type { databases as native } from './databases';
+import type { Databases } from '@ngo/offline';
 import { connect } from './sqlConnection';
 
-export const databases: typeof native = {
+export const databases: Databases = {
   async open(name) {
     // Asks the browser not to evict unsent work when the disk runs low.
     void navigator.storage.persist();

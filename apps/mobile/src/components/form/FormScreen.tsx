@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { t } from '@/i18n';
 import { Button } from '../Button';
 import { Stack } from '../layout';
+import { Loaded, type Loadable } from '../Loaded';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
@@ -31,6 +32,13 @@ export function SubmitBar({ form, submitLabel = t.form.save, secondary }: Submit
   );
 }
 
-export function FormScreen({ children, ...submit }: SubmitProps & { children: ReactNode }) {
-  return <Screen footer={<SubmitBar {...submit} />}>{children}</Screen>;
+interface Props extends SubmitProps {
+  form: SubmitProps['form'] & { opening?: Loadable<unknown> };
+  children: ReactNode;
+}
+
+export function FormScreen({ children, ...submit }: Props) {
+  const screen = <Screen footer={<SubmitBar {...submit} />}>{children}</Screen>;
+  const { opening } = submit.form;
+  return opening ? <Loaded query={opening}>{() => screen}</Loaded> : screen;
 }

@@ -3,6 +3,8 @@ export { DateField } from './DateField';
 export { FieldFrame, type FieldProps } from './FieldFrame';
 export { FormScreen, SubmitBar } from './FormScreen';
 export { LocationField } from './LocationField';
+export { PickerField } from './PickerField';
+export { PickerSheet, type PickerOption } from './PickerSheet';
 export { SwitchField } from './SwitchField';
 export { TextField } from './TextField';
 export { useAppForm, type AppForm, type Typed } from './useAppForm';

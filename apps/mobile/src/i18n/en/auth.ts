@@ -11,7 +11,7 @@ export const auth = {
     address: 'Server address',
     placeholder: 'https://records.example.org',
     submit: 'Continue',
-    change: (host: string) => `Change server (${host})`,
+    change: (address: string) => `Change server (${address})`,
   },
   signIn: {
     title: 'Welcome',
@@ -34,8 +34,10 @@ export const auth = {
     title: 'Reset your password',
     message: 'You need a one-time code to choose a new password.',
     submit: 'Request a code',
-    requested:
-      'If this address has an account and your organization sends e-mail, a code is on its way. Otherwise, ask an administrator for one.',
+    requested: {
+      mail: 'If this address has an account, a code is on its way to it.',
+      'no-mail': 'Your organization does not send e-mail. Ask an administrator for a code.',
+    },
   },
   activate: {
     title: 'Choose a password',
@@ -52,6 +54,7 @@ export const auth = {
     name: 'Your name',
     submit: 'Create organization',
   },
+  cannotOpen: 'Your records could not be opened',
   secondTab: {
     title: 'Already open in another tab',
     message:

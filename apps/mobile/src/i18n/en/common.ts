@@ -13,5 +13,10 @@ export const common = {
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches',
   noMatchesHint: 'Check the spelling, or try fewer letters.',
+  gone: 'This record is not here',
+  goneHint: 'It was deleted, or it belongs to a community that is not assigned to you.',
+  cannotDelete: 'This cannot be deleted',
+  ok: 'OK',
+  rejected: 'Needs attention',
   unsent: 'Unsent',
 };

@@ -1,5 +1,13 @@
 export const form = {
   save: 'Save',
+  draftRestored: 'Your unsaved draft is back',
+  discard: {
+    title: 'Discard what you typed?',
+    message: 'It has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  nothingToChoose: 'There is nothing to choose from yet',
   optional: 'optional',
   fixErrors: 'Correct the marked fields to continue.',
   showPassword: 'Show password',

@@ -13,11 +13,12 @@ export const home = {
     waiting: 'Waiting',
     syncing: 'Syncing',
     offline: 'Offline',
+    incomplete: 'Not all sent',
     failed: 'Sync failed',
   },
   download: {
     title: 'Downloading your records',
-    received: (count: number) => `${count.toLocaleString()} received so far.`,
-    paused: 'The download is paused. It will go on from here when the server can be reached.',
+    progress: (percent: number) => `${percent}% done. You can start work meanwhile.`,
+    paused: 'The download is paused. It will go on from where it stopped.',
   },
 };

@@ -1,0 +1,7 @@
+export { useDownloaded, useSession, useSyncStatus } from '@/context/session';
+export { useAction, useDeleteRecord } from './useAction';
+export { useLeaveGuard } from './useLeaveGuard';
+export { useLocalQuery, usePagedQuery, useRecord } from './useLocalQuery';
+export { useNow } from './useNow';
+export { useOnlineChange, useOnlineQuery, type ServerApi } from './useOnline';
+export { useRecordForm } from './useRecordForm';

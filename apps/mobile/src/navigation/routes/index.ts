@@ -1,0 +1,38 @@
+import type { Routes } from '../types';
+import { communityRoutes, type CommunityParams } from './communities';
+import { donorRoutes, type DonorParams } from './donors';
+import { groupRoutes, type GroupParams } from './groups';
+import { homeRoutes, type HomeParams } from './home';
+import { householdRoutes, type HouseholdParams } from './households';
+import { initiativeRoutes, type InitiativeParams } from './initiatives';
+import { requestRoutes, type RequestParams } from './requests';
+import { settingsRoutes, type SettingsParams } from './settings';
+import { syncRoutes, type SyncParams } from './sync';
+import { trainingRoutes, type TrainingParams } from './trainings';
+import { userRoutes, type UserParams } from './users';
+
+export type StackParams = CommunityParams &
+  DonorParams &
+  GroupParams &
+  HomeParams &
+  HouseholdParams &
+  InitiativeParams &
+  RequestParams &
+  SettingsParams &
+  SyncParams &
+  TrainingParams &
+  UserParams;
+
+export const routes = {
+  ...communityRoutes,
+  ...donorRoutes,
+  ...groupRoutes,
+  ...homeRoutes,
+  ...householdRoutes,
+  ...initiativeRoutes,
+  ...requestRoutes,
+  ...settingsRoutes,
+  ...syncRoutes,
+  ...trainingRoutes,
+  ...userRoutes,
+} as Routes<StackParams>;

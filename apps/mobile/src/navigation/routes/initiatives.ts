@@ -1,0 +1,7 @@
+import type { Routes } from '../types';
+
+export type InitiativeParams = {
+  Initiatives: undefined;
+};
+
+export const initiativeRoutes: Partial<Routes<InitiativeParams>> = {};

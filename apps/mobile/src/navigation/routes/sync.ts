@@ -1,0 +1,7 @@
+import type { Routes } from '../types';
+
+export type SyncParams = {
+  SyncStatus: undefined;
+};
+
+export const syncRoutes: Partial<Routes<SyncParams>> = {};

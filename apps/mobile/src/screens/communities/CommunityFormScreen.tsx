@@ -1,0 +1,43 @@
+import { Button, optionsOf } from '@/components';
+import { ChoiceField, FormScreen, LocationField, TextField } from '@/components/form';
+import { useDeleteRecord, useRecordForm } from '@/hooks';
+import { t } from '@/i18n';
+import { useAppNavigation, useHeader, useParams } from '@/navigation';
+
+const text = t.communities;
+
+export function CommunityFormScreen() {
+  const { id } = useParams('CommunityForm');
+  const navigation = useAppNavigation();
+  const deleteRecord = useDeleteRecord();
+  const form = useRecordForm({ table: 'communities', id, saved: text.saved });
+  const { control, opened } = form;
+  useHeader({ title: id ? text.edit : text.add });
+
+  async function remove() {
+    if (!opened) return;
+    const title = text.removeQuestion(opened.name);
+    const deletion = { title, message: text.removeWarning, done: text.removed };
+    if (!(await deleteRecord('communities', opened, deletion))) return;
+    await form.discard();
+    navigation.popToTop();
+  }
+
+  return (
+    <FormScreen form={form}>
+      <TextField control={control} name="name" kind="name" label={text.name} />
+      <ChoiceField
+        control={control}
+        name="type"
+        label={text.type}
+        options={optionsOf(text.types)}
+      />
+      <TextField control={control} name="district" kind="name" label={text.district} optional />
+      <LocationField form={form} label={text.centre} />
+      <TextField control={control} name="notes" kind="multiline" label={text.notes} optional />
+      {opened && (
+        <Button variant="danger" icon="delete-outline" label={text.remove} onPress={remove} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import { Avatar, MenuGroup, MenuRow, Screen } from '@/components';
+import { useSession } from '@/hooks';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation';
+
+export function MoreScreen() {
+  const { user, isAdmin } = useSession();
+  const { navigate } = useAppNavigation();
+  return (
+    <Screen>
+      <MenuGroup>
+        <MenuRow
+          leading={<Avatar name={user.name} />}
+          label={user.name}
+          description={`${t.settings.profile.title} · ${t.settings.roles[user.role]}`}
+          onPress={() => navigate('Profile')}
+        />
+      </MenuGroup>
+      {isAdmin && (
+        <MenuGroup>
+          <MenuRow
+            icon="office-building-cog-outline"
+            label={t.settings.organization.title}
+            onPress={() => navigate('Organization')}
+          />
+        </MenuGroup>
+      )}
+    </Screen>
+  );
+}
