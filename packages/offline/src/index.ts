@@ -22,4 +22,7 @@ export { axiosHttp, systemClock } from './systemPorts';
 export * from './queries/outbox';
 export * from './queries/select';
 export * from './queries/communities';
+export * from './queries/familySearch';
+export * from './queries/groups';
+export * from './queries/trainings';
 export * from './queries/home';

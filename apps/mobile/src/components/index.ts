@@ -20,6 +20,7 @@ export { MenuGroup, MenuRow } from './MenuRow';
 export { Notice } from './Notice';
 export { PagedList, type Paged } from './PagedList';
 export { Pill, UnsentMark } from './Pill';
+export { PointsMap } from './PointsMap';
 export { ProfileHeader } from './ProfileHeader';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';

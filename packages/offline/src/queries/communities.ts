@@ -1,5 +1,5 @@
 import type { Reader } from '../store/store';
-import { matches, selectRows, type Page } from './select';
+import { countRows, matches, selectRows, where, type Page } from './select';
 
 export function listCommunities(sql: Reader, page: Page, search: string) {
   return selectRows<'communities', { households: number }>(sql, 'communities', {
@@ -20,4 +20,19 @@ export async function communityOptions(sql: Reader, page: Page, search: string) 
     label: name,
     description: district,
   }));
+}
+
+/** A phone's map stalls on many more markers. */
+const MAPPED_HOUSEHOLDS = 300;
+
+/** The first households that have a location, and how many have one. */
+export async function readHouseholdPoints(sql: Reader, communityId: string) {
+  const located = where('r.community_id = ? and r.lat is not null', communityId);
+  return {
+    households: await selectRows(sql, 'households', {
+      where: located,
+      page: { offset: 0, limit: MAPPED_HOUSEHOLDS },
+    }),
+    total: await countRows(sql, 'households', located),
+  };
 }

@@ -11,6 +11,11 @@ export const communities = {
   centre: 'Centre point',
   notes: 'Notes',
   households: 'Households',
+  one: 'Community',
+  activities: 'Activities',
+  about: 'Map and details',
+  mapped: (shown: number, total: number) =>
+    `Households on the map: ${shown}${shown < total ? ` of ${total.toLocaleString()}` : ''}`,
   createFirst: 'Create your first community',
   createFirstHint: 'Households, groups and trainings all belong to a village, colony or ward.',
   unassigned: 'Ask an administrator to assign you a community',

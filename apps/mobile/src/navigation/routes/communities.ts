@@ -5,13 +5,24 @@ export type CommunityParams = {
   Communities: undefined;
   CommunityForm: { id?: string };
   Community: { id: string };
+  FamilySearch: undefined;
 };
 
-export const communityRoutes: Partial<Routes<CommunityParams>> = {
+export const communityRoutes: Routes<CommunityParams> = {
   Communities: {
     title: t.communities.title,
     path: 'communities',
     screen: () => require('@/screens/communities/CommunitiesScreen').CommunitiesScreen,
+  },
+  Community: {
+    title: t.communities.one,
+    path: 'community/:id',
+    screen: () => require('@/screens/communities/CommunityScreen').CommunityScreen,
+  },
+  FamilySearch: {
+    title: t.families.title,
+    path: 'families',
+    screen: () => require('@/screens/families/FamilySearchScreen').FamilySearchScreen,
   },
   CommunityForm: {
     title: t.communities.add,

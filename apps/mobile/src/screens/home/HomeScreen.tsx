@@ -3,6 +3,7 @@ import { CountTile, CountTiles, Loaded, Screen, Stack, Text } from '@/components
 import { useDownloaded, useLocalQuery, useNow, useSession } from '@/hooks';
 import { t } from '@/i18n';
 import { NoCommunities } from '../communities/NoCommunities';
+import { FindFamilyRow } from '../families/FindFamilyRow';
 import { FirstDownload } from './FirstDownload';
 import { SyncBadge } from './SyncBadge';
 
@@ -43,6 +44,7 @@ export function HomeScreen() {
         </Text>
       </Stack>
       <SyncBadge />
+      <FindFamilyRow />
       {downloaded ? <Overview /> : <FirstDownload />}
     </Screen>
   );

@@ -1,0 +1,20 @@
+export const families = {
+  title: 'Find a family',
+  search: 'Search families',
+  searchHint: 'By head, member, phone, ID number or address',
+  incomes: {
+    low: 'Low income',
+    mid: 'Middle income',
+    high: 'High income',
+    unknown: 'Income unknown',
+  },
+  disability: 'Disability',
+  beneficiary: 'Beneficiary',
+  found: 'Matching members',
+  community: 'Community',
+  phone: 'Phone',
+  size: 'Members',
+  add: 'Add household',
+  none: 'No households yet',
+  noneHint: 'Register the first family with “Add household” in its community.',
+};

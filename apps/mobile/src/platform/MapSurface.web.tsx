@@ -1,0 +1,1 @@
+export { PointsPlot as MapSurface } from '@/components/PointsPlot';

@@ -1,0 +1,34 @@
+import type { Reader } from '../store/store';
+import { selectRows, where, type Page } from './select';
+
+export function listGroups(sql: Reader, page: Page, communityId: string) {
+  return selectRows<'groups', { size: number }>(sql, 'groups', {
+    extra: { size: 'select count(*) from group_members where group_id = r.id and deleted = 0' },
+    where: where('r.community_id = ?', communityId),
+    orderBy: 'r.search, r.id',
+    page,
+  });
+}
+
+export function listGroupMembers(sql: Reader, page: Page, groupId: string) {
+  return selectRows<'group_members', { name: string | null; head_name: string | null }>(
+    sql,
+    'group_members',
+    {
+      extra: { name: 'm.name', head_name: 'h.head_name' },
+      join: `left join members m on m.id = r.member_id
+        left join households h on h.id = m.household_id`,
+      where: where('r.group_id = ?', groupId),
+      orderBy: 'm.search, r.id',
+      page,
+    },
+  );
+}
+
+export async function groupMemberIds(sql: Reader, groupId: string | undefined) {
+  const rows = await sql.all<{ member_id: string }>(
+    'select member_id from group_members where group_id = ? and deleted = 0',
+    [groupId ?? null],
+  );
+  return rows.map(({ member_id }) => member_id);
+}
