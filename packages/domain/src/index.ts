@@ -18,6 +18,7 @@ export * from './rules/moves';
 export * from './rules/permissions';
 export * from './rules/plan';
 export * from './rules/refusal';
+export * from './rules/requestProgress';
 export * from './rules/requestStatus';
 export * from './rules/statusMove';
 export * from './rules/trail';

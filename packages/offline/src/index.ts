@@ -26,3 +26,4 @@ export * from './queries/familySearch';
 export * from './queries/groups';
 export * from './queries/trainings';
 export * from './queries/home';
+export * from './queries/requests';

@@ -2,9 +2,10 @@ import { t } from '@/i18n';
 import type { Routes } from '../types';
 
 export type RequestParams = {
-  Requests: undefined;
+  /** `status` is a status, `active` (the default) or `all`. Ages are whole days, ends included. */
+  Requests: { status?: string; communityId?: string; minAge?: string; maxAge?: string } | undefined;
   Request: { id: string };
-  RequestForm: { id?: string; householdId?: string; memberId?: string };
+  RequestForm: { id?: string; copyOf?: string; householdId?: string; memberId?: string };
   ServiceRecordForm: { id?: string; householdId?: string; memberId?: string; requestId?: string };
 };
 

@@ -37,6 +37,14 @@ export const first = [
     'household_id',
     'member_id',
   ),
+  ...Object.entries({
+    queue: 'closed_at is not null',
+    status_queue: 'status',
+    owner_queue: 'coalesce(assignee_id, created_by), closed_at is not null',
+  }).map(
+    ([name, lead]) => `create index service_requests_${name} on service_requests
+      (${lead}, priority <> 'urgent', created_at, id) where deleted = 0`,
+  ),
   ...synced(
     'request_updates',
     'community_id, request_id, note, from_status, to_status, follows_id, outcome, request_version',
@@ -46,6 +54,7 @@ export const first = [
     'service_records',
     `community_id, household_id, member_id, service_type_id, request_id, initiative_id, date,
     quantity, notes, trail`,
+    'request_id',
     'household_id',
     'member_id',
   ),
