@@ -8,7 +8,8 @@ import { refusal, upsert } from './support/client';
 import { clientOf, startOrganization, startServer } from './support/server';
 
 const PUBLIC = /^\w+ \/(health|auth\/\w+|sync\/(marks|handover))$/;
-const FOR_FIELD_WORKERS = /^\w+ \/(me\/[\w-]+|sync\/(push|pull|wait))$/;
+const FOR_FIELD_WORKERS =
+  /^\w+ \/(me\/[\w-]+|records\/:table\/:id\/history|sync\/(push|pull|wait))$/;
 
 /** Read from the router, so that a new endpoint is guarded here without being listed. */
 function endpointsOf({ app }) {

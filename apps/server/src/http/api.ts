@@ -2,12 +2,13 @@ import { PROTOCOL, PROTOCOL_HEADER } from '@ngo/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { AuthContext } from '../auth/authContext';
 import { authRoutes } from '../auth/routes';
+import { recordRoutes } from '../records/routes';
 import { syncRoutes } from '../sync/routes';
 import { userRoutes } from '../users/routes';
 import { checkAccess, type Routes } from './access';
 import { ApiError } from './apiError';
 
-const ROUTES: Routes[] = [authRoutes, userRoutes, syncRoutes];
+const ROUTES: Routes[] = [authRoutes, userRoutes, recordRoutes, syncRoutes];
 
 async function checkProtocol({ headers }: FastifyRequest, reply: FastifyReply) {
   reply.header('cache-control', 'no-store');

@@ -5,7 +5,7 @@ import type { Database } from '../database/schema';
 export async function readHistory(db: Database, orgId: string, table: Table, id: string) {
   const entries = await db
     .selectFrom('history')
-    .select(['seq', 'change_seq', 'user_id', 'at', 'changes'])
+    .select(['seq', 'change_seq', 'audience', 'user_id', 'at', 'changes'])
     .where('row_id', '=', id)
     .where('org_id', '=', orgId)
     .where('table_name', '=', table)

@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import * as f from '../entities/fields';
+
+const value = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+
+/** `GET /records/:table/:id/history`, newest first. Each change is `[old, new]`. */
+export const historyReply = z.object({
+  entries: z.array(
+    z.object({
+      seq: z.number(),
+      user_id: z.string(),
+      at: z.string(),
+      changes: z.record(z.string(), z.tuple([value, value])),
+    }),
+  ),
+});
+export type HistoryReply = z.infer<typeof historyReply>;
+
+export const mergeBody = z.object({ into: f.id().schema });
