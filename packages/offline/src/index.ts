@@ -14,6 +14,7 @@ export type * from './ports';
 export { readDraft } from './store/drafts';
 export { recordSource } from './store/rows';
 export type { Reader } from './store/store';
+export { takeAssignments, type Assignment } from './sync/assignments';
 export { NOTICEABLE_OFFSET } from './sync/serverClock';
 export type { SyncStatus } from './sync/status';
 export type { SessionEnd } from './sync/syncer';
@@ -21,6 +22,7 @@ export { axiosHttp, systemClock } from './systemPorts';
 
 export * from './queries/outbox';
 export * from './queries/select';
+export * from './queries/serviceTypes';
 export * from './queries/communities';
 export * from './queries/familySearch';
 export * from './queries/groups';

@@ -4,6 +4,7 @@ import { countEntries } from '../outbox/entries';
 import { hasAcceptedOverlays } from '../outbox/layers';
 import { readSettings, writeSettings } from '../store/settings';
 import { applyPage, bringsChanges } from './applyPage';
+import { noteAssignments } from './assignments';
 import type { Link } from './link';
 import { readClock } from './serverClock';
 
@@ -42,6 +43,7 @@ export async function pull(link: Link) {
     await store.write(
       async (sql) => {
         if (changes) await applyPage(sql, page);
+        if (finished) await noteAssignments(sql);
         await writeSettings(sql, { cursor: page.cursor, mark: page.mark, clock, ...finished });
       },
       { quiet: !changes },

@@ -9,5 +9,6 @@ export { groups } from './groups';
 export { home } from './home';
 export { map } from './map';
 export { requests } from './requests';
+export { serviceTypes } from './serviceTypes';
 export { settings } from './settings';
 export { trainings } from './trainings';

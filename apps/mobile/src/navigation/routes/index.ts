@@ -6,6 +6,7 @@ import { homeRoutes, type HomeParams } from './home';
 import { householdRoutes, type HouseholdParams } from './households';
 import { initiativeRoutes, type InitiativeParams } from './initiatives';
 import { requestRoutes, type RequestParams } from './requests';
+import { serviceTypeRoutes, type ServiceTypeParams } from './serviceTypes';
 import { settingsRoutes, type SettingsParams } from './settings';
 import { syncRoutes, type SyncParams } from './sync';
 import { trainingRoutes, type TrainingParams } from './trainings';
@@ -18,6 +19,7 @@ export type StackParams = CommunityParams &
   HouseholdParams &
   InitiativeParams &
   RequestParams &
+  ServiceTypeParams &
   SettingsParams &
   SyncParams &
   TrainingParams &
@@ -31,6 +33,7 @@ export const routes = {
   ...householdRoutes,
   ...initiativeRoutes,
   ...requestRoutes,
+  ...serviceTypeRoutes,
   ...settingsRoutes,
   ...syncRoutes,
   ...trainingRoutes,

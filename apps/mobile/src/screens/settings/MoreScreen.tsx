@@ -19,6 +19,11 @@ export function MoreScreen() {
       {isAdmin && (
         <MenuGroup>
           <MenuRow
+            icon="hand-heart-outline"
+            label={t.serviceTypes.title}
+            onPress={() => navigate('ServiceTypes')}
+          />
+          <MenuRow
             icon="office-building-cog-outline"
             label={t.settings.organization.title}
             onPress={() => navigate('Organization')}

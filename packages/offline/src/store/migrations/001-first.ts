@@ -84,6 +84,8 @@ export const first = [
     record text not null)`,
   'create index journal_by_time on journal (acknowledged_at)',
   'create table layers (key text primary key, server text, overlays text not null, sync_mark text)',
+  'create table noted_assignments (id text primary key, told integer not null)',
+  'create index noted_assignments_by_told on noted_assignments (told)',
   'create table settings (key text primary key, value text not null)',
   'create table drafts (key text primary key, value text not null)',
 ];

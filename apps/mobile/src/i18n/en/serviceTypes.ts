@@ -1,0 +1,15 @@
+export const serviceTypes = {
+  title: 'Service types',
+  search: 'Search service types',
+  add: 'New service type',
+  edit: 'Edit service type',
+  saved: 'Service type saved',
+  name: 'Name',
+  unit: 'Unit',
+  unitHint: 'What a delivery is counted in, such as kg, kits or visits.',
+  active: 'Active',
+  activeHint: 'Turn this off to stop offering it. Existing requests and records keep it.',
+  deactivated: 'Deactivated',
+  empty: 'Add your first service type',
+  emptyHint: 'Every request and delivery names one, such as a food ration or a health check.',
+};
