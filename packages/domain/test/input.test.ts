@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { ENTITIES, TABLES, foldText, readDate, readNumber, readPhone, readValues } from '../src';
+
+const TODAY = '2026-03-10';
+
+test.each([
+  ['+977 (971) 234-5678', '+9779712345678'],
+  ['९७१२३४५६७८', '9712345678'],
+  ['٠١٢٣٤٥٦٧', '01234567'],
+])('the phone %s is %s', (typed, value) => expect(readPhone(typed)).toEqual({ value }));
+
+test.each(['123456', '1234567890123456', '555-CALL-NOW', '55+51234'])('%s is no phone', (typed) =>
+  expect(readPhone(typed).problem).toContain('7 to 15 digits'),
+);
+
+test.each([
+  ['1,500.50', 1500.5],
+  ['1.500,50', 1500.5],
+  ['1 500,5', 1500.5],
+  ['1,50,000', 150000],
+  ['0,500', 0.5],
+  ['१२,५', 12.5],
+])('the amount %s is %d', (typed, value) =>
+  expect(readNumber(typed, 'ambiguous')).toEqual({ value }),
+);
+
+test('a lone separator before three digits depends on the field', () => {
+  expect(readNumber('1,500', 'ambiguous').problem).toContain('1500 or 1.50');
+  expect(readNumber('27,700', 'decimal')).toEqual({ value: 27.7 });
+  expect(readNumber('1.500', 'thousands')).toEqual({ value: 1500 });
+});
+
+test.each([
+  '1990-03-25',
+  '25/3/1990',
+  '3/25/1990',
+  '25th March 1990',
+  'Mar 25, 1990',
+  '२५.०३.१९९०',
+])('%s is 25 March 1990', (typed) => expect(readDate(typed)).toEqual({ value: '1990-03-25' }));
+
+test.each([
+  ['01/02/1990', '1 Feb 1990 or 2 Jan 1990'],
+  ['30 Feb 1990', 'no such day'],
+  ['25/3/90', 'four digits'],
+])('the date %s is refused', (typed, cause) => expect(readDate(typed).problem).toContain(cause));
+
+test('folding drops case and accents, and keeps Indic vowel signs', () => {
+  expect(['José', 'Jose\u0301', 'राम'].map(foldText)).toEqual(['jose', 'jose', 'राम']);
+});
+
+test.each([
+  ['members', { name: '𠮷'.repeat(121) }, 'name'],
+  ['members', { birth_date: '2026-03-11' }, 'birth_date'],
+  ['members', { age_approx: 121 }, 'age_approx'],
+  ['households', { lat: 27.7 }, 'lng'],
+  ['households', { lat: 91, lng: 0 }, 'lat'],
+  ['service_records', { quantity: 0 }, 'quantity'],
+  ['contributions', { in_kind: ' ' }, 'amount'],
+  ['trainings', { start: TODAY, end: '2026-03-09' }, 'end'],
+  ['request_updates', { from_status: 'open', to_status: 'resolved' }, 'to_status'],
+])('%s refuses %j', (table, input, field) => {
+  expect(readValues(table, input, TODAY).problems).toHaveProperty(field);
+});
+
+test('a name is counted in characters', () => {
+  expect(readValues('members', { name: '𠮷'.repeat(120) }, TODAY).problems.name).toBeUndefined();
+});
+
+test('the server reads a value that a device stored as that same value', () => {
+  const schemas = TABLES.flatMap((table) => Object.values(ENTITIES[table].fields));
+  const typed = fc.oneof(fc.string({ unit: 'binary' }), fc.string(), fc.double(), fc.integer());
+  const property = fc.property(fc.constantFrom(...schemas), typed, ({ schema }, input) => {
+    const first = schema.safeParse(input);
+    if (first.success) expect(schema.parse(first.data)).toBe(first.data);
+  });
+  fc.assert(property, { numRuns: 5_000, seed: 1 });
+});

@@ -1,0 +1,54 @@
+import { expect, test } from 'vitest';
+import { startWorld, syncAll } from './support';
+
+test('signing out clears a device with an empty Outbox', async () => {
+  const { worker } = await startWorld();
+  await worker.client.signOut();
+  expect(worker.files.size).toBe(0);
+  expect(worker.secrets.has('session')).toBe(false);
+});
+
+test('the next user neither sees nor sends what the first left unsent', async () => {
+  const { admin, worker: phone, home } = await startWorld();
+  await phone.create('members', { household_id: home, name: 'Chandra' });
+  await phone.client.signOut();
+
+  await phone.signIn('admin@example.org');
+  await phone.sync();
+  expect(await phone.rows('members')).toEqual([]);
+  expect(await phone.client.changesLeftByOthers()).toMatchObject([
+    { account: { name: 'Ravi' }, entries: [{ title: 'Chandra' }] },
+  ]);
+  await phone.client.signOut();
+
+  await phone.signIn('worker@example.org');
+  await syncAll(phone, admin);
+  expect(await admin.rows('members')).toHaveLength(1);
+});
+
+test('a deactivated user’s changes are held unapplied, and go through on reactivation', async () => {
+  const { admin, worker, workerId, home } = await startWorld();
+  await worker.create('members', { household_id: home, name: 'Chandra' });
+  await admin.call('POST', `/users/${workerId}/deactivate`);
+  await syncAll(worker, admin);
+  await expect
+    .poll(() => worker.client.state.get())
+    .toMatchObject({ phase: 'signed_out', ended: 'deactivated', keptChanges: 1 });
+  expect(await admin.rows('members')).toEqual([]);
+  expect((await admin.call('GET', '/held-changes')).changes).toMatchObject([
+    { cause: 'deactivated', operation: { payload: { name: 'Chandra' } } },
+  ]);
+
+  await admin.call('POST', `/users/${workerId}/reactivate`);
+  await worker.signIn('worker@example.org');
+  await syncAll(worker, admin);
+  expect(await admin.rows('members')).toHaveLength(1);
+  expect((await admin.call('GET', '/held-changes')).changes).toEqual([]);
+});
+
+test('the app refuses plain HTTP beyond loopback', async () => {
+  const { client } = (await startWorld()).worker;
+  expect(() => client.apiAt('http://ngo.example.org')).toThrow('https://');
+  expect(client.apiAt(' NGO.example.org/setup?code=1 ').server).toBe('https://ngo.example.org');
+  expect(client.apiAt('localhost:4000').server).toBe('http://localhost:4000');
+});
