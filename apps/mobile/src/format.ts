@@ -16,3 +16,11 @@ export function formatAgo(moment: string | number, now: number): string {
     ? t.common.justNow
     : formatDistanceStrict(time, now, { addSuffix: true, roundingMethod: 'floor' });
 }
+
+export const formatMoney = (amount: number, currency: string) =>
+  amount.toLocaleString(undefined, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: Number.isInteger(amount) ? 0 : 2,
+    maximumFractionDigits: 3,
+  });

@@ -27,5 +27,8 @@ export * from './queries/communities';
 export * from './queries/familySearch';
 export * from './queries/groups';
 export * from './queries/trainings';
+export * from './queries/donors';
+export * from './queries/initiatives';
+export * from './queries/reach';
 export * from './queries/home';
 export * from './queries/requests';

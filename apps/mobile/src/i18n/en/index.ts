@@ -8,6 +8,7 @@ export { form } from './form';
 export { groups } from './groups';
 export { home } from './home';
 export { map } from './map';
+export { initiatives } from './initiatives';
 export { requests } from './requests';
 export { serviceTypes } from './serviceTypes';
 export { settings } from './settings';

@@ -19,6 +19,20 @@ export function MoreScreen() {
       {isAdmin && (
         <MenuGroup>
           <MenuRow
+            icon="flag-outline"
+            label={t.initiatives.title}
+            onPress={() => navigate('Initiatives')}
+          />
+          <MenuRow
+            icon="chart-box-outline"
+            label={t.initiatives.report.title}
+            onPress={() => navigate('Report')}
+          />
+        </MenuGroup>
+      )}
+      {isAdmin && (
+        <MenuGroup>
+          <MenuRow
             icon="hand-heart-outline"
             label={t.serviceTypes.title}
             onPress={() => navigate('ServiceTypes')}

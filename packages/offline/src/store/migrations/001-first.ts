@@ -55,12 +55,14 @@ export const first = [
     `community_id, household_id, member_id, service_type_id, request_id, initiative_id, date,
     quantity, notes, trail`,
     'request_id',
+    'initiative_id',
     'household_id',
     'member_id',
   ),
   ...synced(
     'trainings',
     'community_id, title, initiative_id, start, "end", facilitator, search',
+    'initiative_id',
     'community_id',
   ),
   ...synced('sessions', 'community_id, training_id, date, topic, lat, lng', 'training_id'),
@@ -70,9 +72,9 @@ export const first = [
     'session_id',
     'member_id',
   ),
-  ...synced('donors', 'name, kind, phone, email, stage, lead_source, search'),
+  ...synced('donors', 'name, kind, phone, email, stage, lead_source, search', 'search'),
   ...synced('contributions', 'donor_id, date, amount, in_kind, initiative_id', 'donor_id'),
-  ...synced('interactions', 'donor_id, date, channel, note, follow_up', 'donor_id'),
+  ...synced('interactions', 'donor_id, date, channel, note, follow_up', 'donor_id', 'follow_up'),
 
   `create table outbox (
     position integer primary key, op_id text not null unique, "table" text not null,

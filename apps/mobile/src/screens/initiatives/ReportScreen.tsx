@@ -1,0 +1,105 @@
+import { fields } from '@ngo/domain';
+import { funderReport, initiativeOptions, type Reach } from '@ngo/offline';
+import { useState } from 'react';
+import { z } from 'zod';
+import { ActionRow, Card, EmptyState, optionsOf, PagedList, Screen } from '@/components';
+import { DateField, PickerField } from '@/components/form';
+import { useAppForm } from '@/components/form/useAppForm';
+import { formatDay } from '@/format';
+import { useAction, useLocalQuery, useNow, useSession } from '@/hooks';
+import { t } from '@/i18n';
+import { shareFile } from '@/platform/shareFile';
+import { reportFile } from './reportFile';
+
+const text = t.initiatives.report;
+
+const schema = z
+  .object({
+    from: fields.date().schema,
+    to: fields.date().schema,
+    initiativeId: z.string().nullable(),
+  })
+  .refine(({ from, to }) => from <= to, { path: ['to'], message: text.backwards });
+type Choice = z.output<typeof schema>;
+
+const filterOf = ({ initiativeId, ...period }: Choice) => ({ initiativeId, period });
+
+const linesOf = (reach: Reach) =>
+  optionsOf<keyof Reach>(t.initiatives.reach).map(({ value, label }): [string, string] => [
+    label,
+    reach[value].toLocaleString(),
+  ]);
+
+export function ReportScreen() {
+  const { store } = useSession().workspace;
+  const { today } = useNow();
+  const [choice, setChoice] = useState<Choice>({
+    from: `${today.slice(0, 4)}-01-01`,
+    to: today,
+    initiativeId: null,
+  });
+  const { control, submit, submitWith } = useAppForm({
+    schema,
+    defaults: choice,
+    onSubmit: setChoice,
+  });
+  const { data: report, error, retry } = useLocalQuery(funderReport, filterOf(choice));
+
+  // The file follows what the fields say now, even if they have not been shown yet.
+  const share = useAction(async (chosen: Choice) => {
+    setChoice(chosen);
+    await shareFile(reportFile(await store.read((sql) => funderReport(sql, filterOf(chosen)))));
+  });
+
+  const header = (
+    <>
+      <DateField control={control} name="from" label={text.from} />
+      <DateField control={control} name="to" label={text.to} />
+      <PickerField
+        control={control}
+        name="initiativeId"
+        label={t.initiatives.initiative}
+        table="initiatives"
+        query={initiativeOptions}
+        args={[]}
+        noneLabel={text.allInitiatives}
+        optional
+      />
+      <ActionRow
+        actions={[
+          { label: text.show, variant: 'primary', onPress: submit },
+          {
+            label: text.export,
+            icon: 'tray-arrow-down',
+            busy: share.busy,
+            onPress: () => submitWith(share.run),
+          },
+        ]}
+      />
+      {report && report.lines.length > 0 && (
+        <Card
+          title={`${text.total}, ${formatDay(report.from)} – ${formatDay(report.to)}`}
+          subtitle={text.totalHint}
+          lines={linesOf(report.total)}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        list={{ items: report?.lines, error, retry, hasMore: false, loadMore: () => {} }}
+        keyOf={({ key }) => key}
+        header={header}
+        empty={<EmptyState icon="chart-box-outline" title={text.empty} message={text.emptyHint} />}
+        renderItem={(line) => (
+          <Card
+            title={line.initiative ?? text.noInitiative}
+            subtitle={line.community}
+            lines={linesOf(line)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
