@@ -32,3 +32,6 @@ export * from './queries/initiatives';
 export * from './queries/reach';
 export * from './queries/home';
 export * from './queries/requests';
+export * from './queries/requestTimeline';
+export * from './queries/serviceChoices';
+export * from './actions/requests';

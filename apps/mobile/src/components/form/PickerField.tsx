@@ -19,6 +19,8 @@ interface Props<Output, Args extends unknown[], Option extends PickerOption>
   table: Table;
   /** What an optional field reads when empty. */
   noneLabel?: string;
+  /** What the field reads for a chosen row that has no name. */
+  chosenLabel?: string;
   onPick?: (option: Option | null) => void;
 }
 
@@ -34,7 +36,14 @@ export function PickerField<Output, Args extends unknown[], Option extends Picke
   const input = useInputStyles();
   const [open, setOpen] = useState(false);
   const row: Values | null | undefined = useRecord(table, value).data;
-  const shown = String(row?.name ?? row?.head_name ?? row?.title ?? noneLabel ?? t.form.choose);
+  const shown = String(
+    row?.name ??
+      row?.head_name ??
+      row?.title ??
+      (row && props.chosenLabel) ??
+      noneLabel ??
+      t.form.choose,
+  );
   return (
     <FieldFrame {...{ label, hint, optional, error }}>
       <Touchable

@@ -37,6 +37,7 @@ export const requests = {
   ageRange: (min = 0, max?: number) =>
     max === undefined ? `${days(min)} or older` : `${min} to ${days(max)} old`,
   household: 'Household',
+  householdHint: 'Search by the name of the head or of any member.',
   member: 'Member',
   wholeHousehold: 'Whole household',
   memberOf: (head: string) => `Household of ${head}`,
@@ -48,6 +49,7 @@ export const requests = {
   dueDate: 'Due date',
   assignee: 'Assignee',
   reassign: 'Needs reassigning',
+  reassignNow: 'Reassign',
   assigneeProblems: {
     deactivated: 'The assignee has been deactivated.',
     lost_community: 'The assignee no longer has this community.',
@@ -60,6 +62,7 @@ export const requests = {
   resolvedOn: 'Resolved on',
   delivered: 'Delivered',
   progress: 'Progress',
+  timeIn: (status: string) => `Time ${status.toLowerCase()}`,
   underAMinute: 'under a minute',
   timeline: {
     title: 'Timeline',
@@ -77,8 +80,10 @@ export const requests = {
     unassigned: 'Assignee removed',
     changed: (label: string, from: string, to: string) => `${label}: ${from} → ${to}`,
     none: 'none',
-    delivery: (what: string, day: string) => `Delivered ${what} on ${day}`,
-    corrected: (change: string) => `Delivery corrected. ${change}`,
+    amount: (quantity: string, service = 'Service') => `${service}, ${quantity}`,
+    dated: (what: string, day: string) => `${what} on ${day}`,
+    delivery: (what: string) => `Delivered: ${what}`,
+    corrected: 'Delivery corrected',
     removed: (what: string) => `Delivery deleted: ${what}`,
     restored: (what: string) => `Delivery restored: ${what}`,
     correct: 'Correct this delivery',
@@ -103,6 +108,7 @@ export const requests = {
     quantityIn: (unit: string) => `Quantity (${unit})`,
     notes: 'Notes',
     request: 'Linked request',
+    linked: 'Linked',
     initiative: 'Initiative',
     remove: 'Delete record',
     deletion: {

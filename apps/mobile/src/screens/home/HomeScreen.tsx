@@ -4,6 +4,7 @@ import { useDownloaded, useLocalQuery, useNow, useSession } from '@/hooks';
 import { t } from '@/i18n';
 import { NoCommunities } from '../communities/NoCommunities';
 import { FindFamilyRow } from '../families/FindFamilyRow';
+import { MyOpenRequests } from '../requests/MyOpenRequests';
 import { FirstDownload } from './FirstDownload';
 import { SyncBadge } from './SyncBadge';
 
@@ -46,6 +47,7 @@ export function HomeScreen() {
       <SyncBadge />
       <FindFamilyRow />
       {downloaded ? <Overview /> : <FirstDownload />}
+      {downloaded && <MyOpenRequests />}
     </Screen>
   );
 }

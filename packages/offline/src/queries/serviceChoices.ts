@@ -1,0 +1,76 @@
+import type { Reader } from '../store/store';
+import { listRequests } from './requests';
+import { allOf, findRow, matches, selectRows, where, type Page } from './select';
+
+const byName = 'r.search, r.id';
+
+/** Found by its own details or by a member's. */
+export async function beneficiaryOptions(sql: Reader, page: Page, search: string) {
+  const byMember = matches(search, 'm.search');
+  const own = matches(search);
+  const households = await selectRows<'households', { community: string | null }>(
+    sql,
+    'households',
+    {
+      extra: { community: 'select name from communities where id = r.community_id' },
+      where: where(
+        `(${own.sql}) or exists (select 1 from members m
+        where m.household_id = r.id and m.deleted = 0 and ${byMember.sql})`,
+        ...own.params,
+        ...byMember.params,
+      ),
+      orderBy: byName,
+      page,
+    },
+  );
+  return households.map(({ id, head_name, community, address }) => ({
+    id,
+    label: head_name,
+    description: [community, address].filter(Boolean).join(' · '),
+  }));
+}
+
+export async function householdMemberOptions(sql: Reader, page: Page, search: string, id: string) {
+  const condition = allOf(where('r.household_id = ?', id), matches(search));
+  const rows = await selectRows(sql, 'members', { where: condition, orderBy: byName, page });
+  return rows.map(({ id, name }) => ({ id, label: name }));
+}
+
+export async function activeServiceOptions(sql: Reader, page: Page, search: string) {
+  const condition = allOf(where('r.active'), matches(search));
+  const rows = await selectRows(sql, 'service_types', { where: condition, orderBy: byName, page });
+  return rows.map(({ id, name, unit }) => ({ id, label: name, description: unit }));
+}
+
+export async function linkableRequestOptions(sql: Reader, page: Page, search: string, id: string) {
+  const rows = await listRequests(sql, page, { householdId: id, search });
+  return rows.map((request) => ({
+    id: request.id,
+    label: request.service_name ?? '',
+    description: [request.member_name, request.description].filter(Boolean).join(' · '),
+    request,
+  }));
+}
+
+export interface ServiceOrigin {
+  householdId?: string;
+  memberId?: string;
+  requestId?: string;
+}
+
+/** What a new request or service record takes over from where it was started. */
+export async function readServiceOrigin(sql: Reader, origin: ServiceOrigin) {
+  const request = origin.requestId
+    ? await findRow(sql, 'service_requests', origin.requestId)
+    : null;
+  const memberId = request?.member_id ?? origin.memberId;
+  const member = memberId ? await findRow(sql, 'members', memberId) : null;
+  return {
+    request,
+    beneficiary: {
+      household_id: request?.household_id ?? member?.household_id ?? origin.householdId,
+      member_id: member?.id,
+      service_type_id: request?.service_type_id,
+    },
+  };
+}
