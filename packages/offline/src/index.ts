@@ -20,6 +20,8 @@ export type { SyncStatus } from './sync/status';
 export type { SessionEnd } from './sync/syncer';
 export { axiosHttp, systemClock } from './systemPorts';
 
+export * from './queries/familyHistory';
+export * from './queries/profiles';
 export * from './queries/outbox';
 export * from './queries/select';
 export * from './queries/serviceTypes';

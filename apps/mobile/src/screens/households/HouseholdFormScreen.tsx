@@ -1,0 +1,48 @@
+import { communityOptions } from '@ngo/offline';
+import { optionsOf } from '@/components';
+import { ChoiceField, FormScreen, LocationField, PickerField, TextField } from '@/components/form';
+import { useRecordForm } from '@/hooks';
+import { t } from '@/i18n';
+import { useAppNavigation, useHeader, useParams } from '@/navigation';
+
+const text = t.households;
+
+export function HouseholdFormScreen() {
+  const { id, communityId } = useParams('HouseholdForm');
+  const navigation = useAppNavigation();
+  const form = useRecordForm({
+    table: 'households',
+    id,
+    defaults: { community_id: communityId },
+    saved: text.saved,
+    onSaved: (savedId) =>
+      id ? navigation.goBack() : navigation.replace('Household', { id: savedId }),
+  });
+  const { control } = form;
+  useHeader({ title: id ? text.edit : text.add });
+  return (
+    <FormScreen form={form}>
+      {!id && (
+        <PickerField
+          control={control}
+          name="community_id"
+          label={text.community}
+          table="communities"
+          query={communityOptions}
+          args={[]}
+        />
+      )}
+      <TextField control={control} name="head_name" kind="name" label={text.head} />
+      <TextField control={control} name="address" label={text.address} optional />
+      <TextField control={control} name="phone" kind="phone" label={text.phone} optional />
+      <LocationField form={form} label={text.location} />
+      <ChoiceField
+        control={control}
+        name="income_band"
+        label={text.income}
+        options={optionsOf(text.incomes)}
+      />
+      <TextField control={control} name="notes" kind="multiline" label={text.notes} optional />
+    </FormScreen>
+  );
+}

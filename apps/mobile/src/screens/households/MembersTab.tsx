@@ -1,0 +1,69 @@
+import { includesHead, summarizeHousehold } from '@ngo/domain';
+import type { HouseholdProfile } from '@ngo/offline';
+import { StyleSheet, View } from 'react-native';
+import { AddButton, Button, Card, EmptyState, MenuGroup, Row, Screen, Text } from '@/components';
+import { useNow } from '@/hooks';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation';
+import { MemberRow } from '../members/MemberRow';
+
+const text = t.households;
+
+function Summary({ members }: Pick<HouseholdProfile, 'members'>) {
+  const summary = summarizeHousehold(members, useNow().today);
+  return (
+    <Card>
+      <Row wrap>
+        {(Object.keys(summary) as (keyof typeof summary)[]).map((kind) => (
+          <View
+            key={kind}
+            accessible
+            role="group"
+            aria-label={`${text.summary[kind]}: ${summary[kind]}`}
+            style={styles.figure}
+          >
+            <Text variant="cardTitle" color="primary">
+              {summary[kind]}
+            </Text>
+            <Text variant="caption" color="muted">
+              {text.summary[kind]}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+export function MembersTab({ household, members }: HouseholdProfile) {
+  const { navigate } = useAppNavigation();
+  const add = (head?: 'yes') =>
+    navigate('MemberForm', { householdId: household.id, ...(head && { head }) });
+  return (
+    <Screen floating={<AddButton label={t.members.add} onPress={() => add()} />}>
+      {members.length > 0 && <Summary members={members} />}
+      {!includesHead(members, household) && (
+        <Button
+          variant="tonal"
+          icon="account-plus-outline"
+          label={text.addHead}
+          onPress={() => add('yes')}
+        />
+      )}
+      {members.length === 0 && (
+        <EmptyState
+          icon="account-group-outline"
+          title={text.noMembers}
+          message={text.noMembersHint}
+        />
+      )}
+      <MenuGroup>
+        {members.map((member) => (
+          <MemberRow key={member.id} member={member} />
+        ))}
+      </MenuGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { minWidth: '30%' } });
