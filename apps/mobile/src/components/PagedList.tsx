@@ -11,8 +11,8 @@ export interface Paged<Item> {
   /** Undefined until the first page has been read. */
   items: Item[] | undefined;
   error: unknown;
-  hasMore: boolean;
-  loadMore: () => void;
+  hasMore?: boolean;
+  loadMore?: () => void;
   retry: () => void;
 }
 

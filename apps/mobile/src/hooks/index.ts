@@ -4,4 +4,5 @@ export { useLeaveGuard } from './useLeaveGuard';
 export { useLocalQuery, usePagedQuery, useRecord } from './useLocalQuery';
 export { useNow } from './useNow';
 export { useOnlineChange, useOnlineQuery, type ServerApi } from './useOnline';
+export { useOnlineForm } from './useOnlineForm';
 export { useRecordForm } from './useRecordForm';

@@ -20,6 +20,8 @@ export interface Field<T extends Value = Value> {
   schema: z.ZodType<T>;
   kind: 'text' | 'number' | 'boolean';
   link?: Link;
+  /** The values of a choice. */
+  options?: readonly string[];
 }
 
 const isBlank = (input: unknown) =>
@@ -95,11 +97,13 @@ export const email = () =>
 export const code = (isValid: (text: string) => boolean, problem: string) =>
   textField({ problem }, (text) => (isValid(text) ? { value: text } : { problem }));
 
-export const choice = <const T extends string>(options: readonly T[]) =>
-  field<T>('text', { problem: 'Choose one.' }, (input) => {
+export const choice = <const T extends string>(options: readonly T[]): Field<T> => ({
+  options,
+  ...field<T>('text', { problem: 'Choose one.' }, (input) => {
     const value = options.find((option) => option === input);
     return value ? { value } : { problem: `Choose one of: ${options.join(', ')}.` };
-  });
+  }),
+});
 
 export const flag = (fallback: boolean) =>
   field<boolean>('boolean', { value: fallback }, (value) =>

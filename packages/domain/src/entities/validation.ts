@@ -38,9 +38,9 @@ export function requireValues(table: Table, input: Input, today: string, stored?
 }
 
 /** A table's rules as one schema, for a form's resolver. */
-export function formSchema<T extends Table>(table: T, today: string) {
+export function formSchema<T extends Table>(table: T, today: string, stored?: Values) {
   return z.custom<Input>().transform((input, context) => {
-    const { values, problems } = readValues(table, input, today);
+    const { values, problems } = readValues(table, input, today, stored);
     for (const [name, message] of Object.entries(problems)) {
       context.addIssue({ code: 'custom', path: [name], message });
     }

@@ -14,4 +14,7 @@ export { members } from './members';
 export { requests } from './requests';
 export { serviceTypes } from './serviceTypes';
 export { settings } from './settings';
+export { sync } from './sync';
+export { records } from './records';
 export { trainings } from './trainings';
+export { users } from './users';

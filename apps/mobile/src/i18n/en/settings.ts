@@ -17,5 +17,20 @@ export const settings = {
     timeZoneHint: 'It decides when a day and a month begin.',
     saved: 'Organization saved',
   },
+  signOut: {
+    label: 'Sign out',
+    question: {
+      title: 'Sign out?',
+      message: 'All your changes have been sent. Signing in again needs a connection.',
+      confirmLabel: 'Sign out',
+    },
+    withPending: (count: number) => ({
+      title: `${count.toLocaleString()} ${count === 1 ? 'change has' : 'changes have'} not been sent`,
+      message:
+        'Nothing is deleted: your changes stay on this device, and are sent when you sign in here again. Signing in again needs a connection.',
+      confirmLabel: 'Sign out anyway',
+      cancelLabel: 'Stay signed in',
+    }),
+  },
   needsConnection: 'Saving this needs a connection.',
 };

@@ -2,6 +2,7 @@ import { readHomeCounts } from '@ngo/offline';
 import { CountTile, CountTiles, Loaded, Screen, Stack, Text } from '@/components';
 import { useDownloaded, useLocalQuery, useNow, useSession } from '@/hooks';
 import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation';
 import { NoCommunities } from '../communities/NoCommunities';
 import { FindFamilyRow } from '../families/FindFamilyRow';
 import { MyOpenRequests } from '../requests/MyOpenRequests';
@@ -34,6 +35,7 @@ function Overview() {
 }
 
 export function HomeScreen() {
+  const { navigate } = useAppNavigation();
   const { user, organization } = useSession();
   const downloaded = useDownloaded();
   return (
@@ -44,7 +46,7 @@ export function HomeScreen() {
           {organization.name}
         </Text>
       </Stack>
-      <SyncBadge />
+      <SyncBadge onPress={() => navigate('SyncStatus')} />
       <FindFamilyRow />
       {downloaded ? <Overview /> : <FirstDownload />}
       {downloaded && <MyOpenRequests />}

@@ -3,7 +3,6 @@ import { Card, Fill, Icon, Pill, Row, Text, type IconName } from '@/components';
 import { formatAgo } from '@/format';
 import { useNow, useSyncStatus } from '@/hooks';
 import { t } from '@/i18n';
-import { useAppNavigation } from '@/navigation';
 import type { Tone } from '@/theme';
 
 const text = t.home.badge;
@@ -18,14 +17,13 @@ function stateOf(status: SyncStatus): [label: string, tone: Tone, icon: IconName
   return [text.upToDate, 'success', 'cloud-check-outline'];
 }
 
-export function SyncBadge() {
+export function SyncBadge({ onPress }: { onPress?: () => void }) {
   const status = useSyncStatus();
   const { now } = useNow();
-  const { navigate } = useAppNavigation();
   const { unsent, rejected, lastSyncAt } = status;
   const [label, tone, icon] = stateOf(status);
   return (
-    <Card onPress={() => navigate('SyncStatus')}>
+    <Card onPress={onPress}>
       <Row gap="md">
         <Icon name={icon} size={32} color={tone} />
         <Fill>
@@ -44,7 +42,7 @@ export function SyncBadge() {
             </Text>
           )}
         </Fill>
-        <Icon name="chevron-right" />
+        {onPress && <Icon name="chevron-right" />}
       </Row>
     </Card>
   );

@@ -2,6 +2,7 @@ import { Avatar, MenuGroup, MenuRow, Screen } from '@/components';
 import { useSession } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
+import { SignOutRow } from './SignOutRow';
 
 export function MoreScreen() {
   const { user, isAdmin } = useSession();
@@ -38,12 +39,30 @@ export function MoreScreen() {
             onPress={() => navigate('ServiceTypes')}
           />
           <MenuRow
+            icon="account-multiple-outline"
+            label={t.users.title}
+            onPress={() => navigate('Users')}
+          />
+          <MenuRow
+            icon="archive-clock-outline"
+            label={t.sync.held.title}
+            onPress={() => navigate('HeldChanges')}
+          />
+          <MenuRow
             icon="office-building-cog-outline"
             label={t.settings.organization.title}
             onPress={() => navigate('Organization')}
           />
         </MenuGroup>
       )}
+      <MenuGroup>
+        <MenuRow
+          icon="cloud-sync-outline"
+          label={t.sync.title}
+          onPress={() => navigate('SyncStatus')}
+        />
+        <SignOutRow />
+      </MenuGroup>
     </Screen>
   );
 }
