@@ -58,7 +58,9 @@ function assignedTo(community: string) {
 function conditionOf(filter: RequestFilter) {
   const { status, ownedBy, overdueOn, age } = filter;
   const equals = (column: string, value?: string) => value && where(`r.${column} = ?`, value);
-  const isActive = where('(r.closed_at is not null) = 0');
+  // Only the first spelling uses the queue's index, which one beneficiary's list must not walk.
+  const isQueue = !filter.householdId && !filter.memberId;
+  const isActive = where(isQueue ? '(r.closed_at is not null) = 0' : 'r.closed_at is null');
   const aged = (test: string, now: number, days: number) =>
     where(
       `max(0, round((julianday(coalesce(r.closed_at, ?)) - julianday(r.created_at)) * ${DAY})) ${test} ?`,
