@@ -1,0 +1,61 @@
+import { TABLES, fromStored } from '@ngo/domain';
+import { isText, tracesOf, writesIn } from './record';
+import { visiblePart } from './scope';
+
+/** Promises 1, 2 and 3: the users' saves against the server's history. */
+export async function checkSaves({ office, record, phones }) {
+  const writes = writesIn(await office.rows('history'));
+  const arrived = new Set();
+  for (const { trace, replaced } of writes) {
+    if (isText(trace) && arrived.has(trace)) record.broke(2, `${trace} was written twice`);
+    arrived.add(trace);
+    if (!isText(replaced)) continue;
+    const { phone, seen } = record.saves.get(trace);
+    if (seen.includes(replaced) || record.saves.get(replaced).phone === phone) continue;
+    record.broke(3, `${phone.user.name}'s ${trace} replaced ${replaced} unseen`);
+  }
+
+  const waiting = new Set(phones.flatMap((phone) => phone.outbox().flatMap(tracesOf)));
+  for (const [trace, { phone, discarded, typedOver, cleared }] of record.saves) {
+    if (arrived.has(trace) || waiting.has(trace) || discarded || typedOver) continue;
+    if (cleared && record.lostInRestore.has(trace)) continue;
+    record.broke(1, `${phone.user.name}'s ${trace} is nowhere`);
+  }
+}
+
+/** Promise 4, once every Outbox is empty. */
+export async function checkConvergence({ office, record, phones }) {
+  const scopes = await Promise.all(phones.map(({ user }) => office.scopeOf(user.id)));
+  for (const table of TABLES) {
+    const stored = (await office.rows(table)).map((row) => fromStored(table, row));
+    phones.forEach((phone, index) => {
+      const due = stored.flatMap((row) => visiblePart(scopes[index], table, row) ?? []);
+      const [wanted, held] = [due, phone.rows(table)].map((rows) =>
+        rows.map((row) => JSON.stringify(row)),
+      );
+      const lacks = wanted.find((row) => !held.includes(row));
+      const extra = held.find((row) => !wanted.includes(row));
+      if (!lacks && !extra) return;
+      record.broke(4, `in ${table}, ${phone.user.name} lacks ${lacks} and has ${extra}`);
+    });
+  }
+}
+
+/** Promise 6, whenever a phone is at rest. */
+export function checkBadge({ record }, phone) {
+  if (!phone.workspace || phone.app.tasks > 0) return;
+  const outbox = phone.outbox();
+  const refused = outbox.filter(({ state }) => state === 'rejected');
+  const { unsent, rejected } = phone.workspace.status.get();
+  const isTrue = unsent === outbox.length - refused.length && rejected === refused.length;
+  if (!isTrue) record.broke(6, `${phone.user.name}'s badge says ${unsent} and ${rejected}`);
+  if (refused.some(({ error }) => !error)) record.broke(6, 'a rejection gives no reason');
+}
+
+/** Promise 6, after a sync on a good network: only a rejection may hold a change back. */
+export function checkNothingStuck({ record }, phone) {
+  const [first] = phone.outbox();
+  const problem = phone.workspace ? phone.workspace.status.get().problem?.code : 'signed out';
+  if (problem) record.broke(6, `${phone.user.name} cannot sync: ${problem}`);
+  if (first && first.state !== 'rejected') record.broke(6, `${first.op_id} is stuck`);
+}

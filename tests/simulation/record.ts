@@ -1,0 +1,63 @@
+/**
+ * What each user did, kept apart from the engine. Every save types a text that no other does, so
+ * it can be traced wherever it goes. A deletion or a tick is traced by its row.
+ */
+export class UserRecord {
+  /** By trace: who saved it, the values they had before their eyes, and what became of it. */
+  saves = new Map();
+  /** The outcome of each operation that the server has applied since its last restore. */
+  applied = new Map();
+  lostInRestore = new Set();
+  broken = [];
+  private texts = 0;
+
+  newText = () => `text-${++this.texts}`;
+
+  broke(promise, how) {
+    this.broken.push(`Promise ${promise}: ${how}`);
+  }
+
+  saved(phone, trace, seen = []) {
+    const own = seen.map((text) => this.saves.get(text)).filter((save) => save?.phone === phone);
+    for (const save of own) save.typedOver = true;
+    this.saves.set(trace, { phone, seen: [...seen, ...own.flatMap((save) => save.seen)] });
+  }
+
+  /** A conflict screen showed the server's row beside these saves. */
+  shown(traces, row) {
+    for (const trace of traces) this.saves.get(trace)?.seen.push(...Object.values(row));
+  }
+
+  discarded(traces) {
+    for (const trace of traces) Object.assign(this.saves.get(trace) ?? {}, { discarded: true });
+  }
+
+  /** A phone that was cleared at sign-out cannot send its saves again after a later restore. */
+  cleared(phone) {
+    for (const save of this.saves.values()) if (save.phone === phone) save.cleared = true;
+  }
+
+  restored(historyBefore) {
+    this.applied.clear();
+    for (const { trace } of writesIn(historyBefore)) this.lostInRestore.add(trace);
+  }
+}
+
+export const isText = (value) => /^text-\d+$/.test(value);
+
+export function tracesOf({ table, op, row_id, payload }) {
+  if (op === 'delete') return [`delete ${row_id}`];
+  return table === 'attendance' ? [`tick ${row_id}`] : Object.values(payload).filter(isText);
+}
+
+/** The traces in the server's history, each with the value that it replaced. */
+export function writesIn(history) {
+  return history.flatMap(({ table_name, row_id, changes }) => {
+    const fields = JSON.parse(changes);
+    if (fields.deleted?.[1]) return [{ trace: `delete ${row_id}` }];
+    if (table_name === 'attendance') return [{ trace: `tick ${row_id}` }];
+    return Object.values(fields)
+      .filter(([, value]) => isText(value))
+      .map(([replaced, trace]) => ({ trace, replaced }));
+  });
+}
