@@ -26,6 +26,8 @@ export * from './queries/outbox';
 export * from './queries/changes';
 export * from './queries/select';
 export * from './queries/serviceTypes';
+export * from './actions/checklists';
+export * from './queries/checklists';
 export * from './queries/communities';
 export * from './queries/familySearch';
 export * from './queries/groups';

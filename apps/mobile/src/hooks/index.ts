@@ -6,3 +6,4 @@ export { useNow } from './useNow';
 export { useOnlineChange, useOnlineQuery, type ServerApi } from './useOnline';
 export { useOnlineForm } from './useOnlineForm';
 export { useRecordForm } from './useRecordForm';
+export { useRecordHeader } from './useRecordHeader';

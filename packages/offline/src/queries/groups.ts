@@ -11,18 +11,13 @@ export function listGroups(sql: Reader, page: Page, communityId: string) {
 }
 
 export function listGroupMembers(sql: Reader, page: Page, groupId: string) {
-  return selectRows<'group_members', { name: string | null; head_name: string | null }>(
-    sql,
-    'group_members',
-    {
-      extra: { name: 'm.name', head_name: 'h.head_name' },
-      join: `left join members m on m.id = r.member_id
-        left join households h on h.id = m.household_id`,
-      where: where('r.group_id = ?', groupId),
-      orderBy: 'm.search, r.id',
-      page,
-    },
-  );
+  return selectRows<'group_members', { name: string; head_name: string }>(sql, 'group_members', {
+    extra: { name: 'm.name', head_name: 'h.head_name' },
+    join: `join members m on m.id = r.member_id join households h on h.id = m.household_id`,
+    where: where('r.group_id = ?', groupId),
+    orderBy: 'm.search, r.id',
+    page,
+  });
 }
 
 export async function groupMemberIds(sql: Reader, groupId: string | undefined) {

@@ -11,7 +11,6 @@ export const groups = {
   chosen: (count: number) => `${count.toLocaleString()} chosen`,
   searchMembers: 'Search members',
   householdOf: (head: string) => `Household of ${head}`,
-  movedAway: 'A member now in another community',
   none: 'No groups yet',
   noneHint: 'Start a savings group, a committee or a club with “New group”.',
   noMembers: 'No members yet',
@@ -19,7 +18,7 @@ export const groups = {
   nobodyHere: 'Nobody is registered here yet',
   nobodyHereHint: 'Add households and their members to this community first.',
   remove: 'Delete group',
-  removeQuestion: (name: string) => `Delete ${name}?`,
+  removeQuestion: ({ name }: { name: string }) => `Delete ${name}?`,
   removeWarning: 'The group will be deleted on every device. Its members keep their profiles.',
   removed: 'Group deleted',
 };

@@ -1,3 +1,4 @@
+import { t } from '@/i18n';
 import type { Routes } from '../types';
 
 export type GroupParams = {
@@ -5,4 +6,15 @@ export type GroupParams = {
   GroupForm: { id?: string; communityId?: string };
 };
 
-export const groupRoutes: Partial<Routes<GroupParams>> = {};
+export const groupRoutes: Routes<GroupParams> = {
+  Group: {
+    title: t.groups.one,
+    path: 'group/:id',
+    screen: () => require('@/screens/groups/GroupScreen').GroupScreen,
+  },
+  GroupForm: {
+    title: t.groups.add,
+    path: 'group-form',
+    screen: () => require('@/screens/groups/GroupFormScreen').GroupFormScreen,
+  },
+};

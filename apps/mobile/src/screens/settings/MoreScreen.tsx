@@ -17,6 +17,13 @@ export function MoreScreen() {
           onPress={() => navigate('Profile')}
         />
       </MenuGroup>
+      <MenuGroup>
+        <MenuRow
+          icon="school-outline"
+          label={t.trainings.title}
+          onPress={() => navigate('Trainings')}
+        />
+      </MenuGroup>
       {isAdmin && (
         <MenuGroup>
           <MenuRow

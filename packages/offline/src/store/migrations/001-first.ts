@@ -28,6 +28,8 @@ export const first = [
     search`,
     'household_id',
   ),
+  'create index households_in_name_order on households (deleted, search)',
+  'create index members_in_name_order on members (community_id, deleted, search, household_id)',
   ...synced('groups', 'community_id, name, purpose, search', 'community_id'),
   ...synced('group_members', 'community_id, group_id, member_id', 'group_id', 'member_id'),
   ...synced(

@@ -1,0 +1,65 @@
+import { listChecklist, type Checklist, type ChecklistMember } from '@ngo/offline';
+import { useState, type ReactNode } from 'react';
+import { CheckRow, EmptyState, NoMatches, PagedList, SearchField } from '@/components';
+import { usePagedQuery } from '@/hooks';
+import { t } from '@/i18n';
+
+const text = t.groups;
+
+interface Props {
+  communityId: string;
+  checklist: Checklist;
+  /** Ticks and unticks that are not saved yet, by member. */
+  unsaved?: Record<string, boolean>;
+  onTick: (memberId: string, ticked: boolean) => unknown;
+  /** Stays above the search field. */
+  summary?: ReactNode;
+  /** Leads the list while nothing is searched. */
+  header?: ReactNode;
+}
+
+export function MemberChecklist({
+  communityId,
+  checklist,
+  unsaved,
+  onTick,
+  summary,
+  header,
+}: Props) {
+  const [search, setSearch] = useState('');
+  const list = usePagedQuery(listChecklist, search, communityId, checklist);
+  function row({ id, name, head_name, ticked }: ChecklistMember) {
+    const checked = unsaved?.[id] ?? Boolean(ticked);
+    return (
+      <CheckRow
+        label={name}
+        description={text.householdOf(head_name)}
+        checked={checked}
+        onPress={() => onTick(id, !checked)}
+      />
+    );
+  }
+  const nobody = (
+    <EmptyState
+      icon="account-search-outline"
+      title={text.nobodyHere}
+      message={text.nobodyHereHint}
+    />
+  );
+  return (
+    <PagedList
+      dense
+      list={list}
+      keyOf={({ id }) => id}
+      toolbar={
+        <>
+          {summary}
+          <SearchField label={text.searchMembers} value={search} onChange={setSearch} />
+        </>
+      }
+      header={!search && header}
+      empty={search.trim() ? <NoMatches /> : nobody}
+      renderItem={row}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { communityOptions, initiativeOptions } from '@ngo/offline';
+import { DateField, FormScreen, PickerField, TextField } from '@/components/form';
+import { useNow, useRecordForm } from '@/hooks';
+import { t } from '@/i18n';
+import { useAppNavigation, useHeader, useParams } from '@/navigation';
+
+const text = t.trainings;
+
+export function TrainingFormScreen() {
+  const { id, communityId } = useParams('TrainingForm');
+  const navigation = useAppNavigation();
+  const { today } = useNow();
+  const form = useRecordForm({
+    table: 'trainings',
+    id,
+    defaults: { community_id: communityId, start: today, end: today },
+    saved: text.saved,
+    onSaved: (savedId) =>
+      id ? navigation.goBack() : navigation.replace('Training', { id: savedId }),
+  });
+  const { control } = form;
+  useHeader({ title: id ? text.edit : text.add });
+  return (
+    <FormScreen form={form}>
+      <TextField control={control} name="title" label={text.name} />
+      <PickerField
+        control={control}
+        name="initiative_id"
+        label={text.initiative}
+        table="initiatives"
+        query={initiativeOptions}
+        args={[]}
+        optional
+      />
+      {/* Its attendance is of this community's members, so a saved training stays where it is. */}
+      {!id && (
+        <PickerField
+          control={control}
+          name="community_id"
+          label={text.community}
+          table="communities"
+          query={communityOptions}
+          args={[]}
+        />
+      )}
+      <DateField control={control} name="start" label={text.start} />
+      <DateField control={control} name="end" label={text.end} />
+      <TextField
+        control={control}
+        name="facilitator"
+        kind="name"
+        label={text.facilitator}
+        optional
+      />
+    </FormScreen>
+  );
+}
