@@ -114,3 +114,41 @@ for (const [first, mark] of [
     expect(await admin.rows('service_requests')).toMatchObject([{ status: 'rejected' }]);
   });
 }
+
+for (const year of [1970, 2035]) {
+  test(`a phone set to ${year} shows true ages and stamps true times`, async ({
+    admin,
+    openDevice,
+  }) => {
+    const { worker } = await seedRequest(admin);
+    const phone = await openDevice(worker);
+    await phone.page.clock.setSystemTime(`${year}-06-01`);
+    await phone.relaunch();
+    await openRequest(phone);
+    await phone.see('0 days');
+    await moveRequest(phone, 'Rejected');
+    await expect.poll(() => admin.rows('service_requests')).toMatchObject([{ status: 'rejected' }]);
+    const [{ closed_at }] = await admin.rows('service_requests');
+    expect(Math.abs(Date.parse(closed_at) - Date.now())).toBeLessThan(300_000);
+    await phone.seeNo(new RegExp(`Jun ${year}`));
+  });
+}
+
+test('a copy of a closed request leaves out a service that is no longer offered', async ({
+  admin,
+  openDevice,
+}) => {
+  const { worker, id, service_type_id } = await seedRequest(admin);
+  await admin.create('request_updates', {
+    request_id: id,
+    from_status: 'open',
+    to_status: 'rejected',
+  });
+  await admin.update('service_types', service_type_id, { active: false });
+  const phone = await openDevice(worker);
+  await phone.page.goto(`/requests/request/${id}`);
+  await phone.tap('New request from this one');
+  await phone.see('No service types yet');
+  await expect(phone.button('Household: Asha Devi')).toBeVisible();
+  await expect(phone.button('Service type: Choose…')).toBeVisible();
+});

@@ -65,8 +65,10 @@ export async function readServiceOrigin(sql: Reader, origin: ServiceOrigin) {
     : null;
   const memberId = request?.member_id ?? origin.memberId;
   const member = memberId ? await findRow(sql, 'members', memberId) : null;
+  const type = request && (await findRow(sql, 'service_types', request.service_type_id));
   return {
     request,
+    stillOffered: Boolean(type?.active),
     beneficiary: {
       household_id: request?.household_id ?? member?.household_id ?? origin.householdId,
       member_id: member?.id,

@@ -99,11 +99,12 @@ export function RequestFormScreen() {
   useHeader({ title: id ? text.edit : text.add });
   return (
     <Loaded query={origin}>
-      {({ beneficiary, request }) => (
+      {({ beneficiary, request, stillOffered }) => (
         <RequestForm
           id={id}
           defaults={{
             ...beneficiary,
+            ...(!stillOffered && { service_type_id: null }),
             description: request?.description,
             priority: request?.priority,
           }}
