@@ -14,6 +14,7 @@ export * from './rules/change';
 export * from './rules/conflicts';
 export * from './rules/deletion';
 export * from './rules/donorStage';
+export * from './rules/likeness';
 export * from './rules/merge';
 export * from './rules/family';
 export * from './rules/moves';

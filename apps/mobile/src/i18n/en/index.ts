@@ -2,6 +2,7 @@ export { auth } from './auth';
 export { common } from './common';
 export { communities } from './communities';
 export { donors } from './donors';
+export { duplicates } from './duplicates';
 export { errors } from './errors';
 export { families } from './families';
 export { form } from './form';

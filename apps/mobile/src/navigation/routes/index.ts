@@ -1,6 +1,7 @@
 import type { Routes } from '../types';
 import { communityRoutes, type CommunityParams } from './communities';
 import { donorRoutes, type DonorParams } from './donors';
+import { duplicateRoutes, type DuplicateParams } from './duplicates';
 import { groupRoutes, type GroupParams } from './groups';
 import { homeRoutes, type HomeParams } from './home';
 import { householdRoutes, type HouseholdParams } from './households';
@@ -14,6 +15,7 @@ import { userRoutes, type UserParams } from './users';
 
 export type StackParams = CommunityParams &
   DonorParams &
+  DuplicateParams &
   GroupParams &
   HomeParams &
   HouseholdParams &
@@ -28,6 +30,7 @@ export type StackParams = CommunityParams &
 export const routes = {
   ...communityRoutes,
   ...donorRoutes,
+  ...duplicateRoutes,
   ...groupRoutes,
   ...homeRoutes,
   ...householdRoutes,

@@ -60,6 +60,16 @@ export function MoreScreen() {
             label={t.settings.organization.title}
             onPress={() => navigate('Organization')}
           />
+          <MenuRow
+            icon="account-multiple-check-outline"
+            label={t.duplicates.title}
+            onPress={() => navigate('Duplicates')}
+          />
+          <MenuRow
+            icon="delete-restore"
+            label={t.duplicates.deleted.title}
+            onPress={() => navigate('DeletedRecords')}
+          />
         </MenuGroup>
       )}
       <MenuGroup>

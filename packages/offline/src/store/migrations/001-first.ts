@@ -79,6 +79,17 @@ export const first = [
   ...synced('contributions', 'donor_id, date, amount, in_kind, initiative_id', 'donor_id'),
   ...synced('interactions', 'donor_id, date, channel, note, follow_up', 'donor_id', 'follow_up'),
 
+  ...['households', 'members'].map(
+    (table) =>
+      `create index ${table}_by_phone on ${table} (substr(phone, -9)) where phone is not null`,
+  ),
+  `create index members_by_id_number on members (
+    upper(replace(replace(replace(replace(id_number, ' ', ''), '-', ''), '/', ''), '.', '')))
+    where id_number is not null`,
+  ...['households', 'members', 'service_requests', 'service_records'].map(
+    (table) => `create index ${table}_deleted on ${table} (updated_at) where deleted = 1`,
+  ),
+
   `create table outbox (
     position integer primary key, op_id text not null unique, "table" text not null,
     row_id text not null, op text not null, payload text not null, base_version integer not null,

@@ -1,0 +1,61 @@
+import type { Likeness, Mergeable } from '@ngo/domain';
+import type { Candidate } from '@ngo/offline';
+import { Button, Card, Stack, Text, Touchable, toast, useConfirm } from '@/components';
+import { formatDay } from '@/format';
+import { useAction, useOnlineChange, useSession } from '@/hooks';
+import { t } from '@/i18n';
+import { useAppNavigation } from '@/navigation';
+import { PROFILES, placeOf } from './describeCandidate';
+
+const text = t.duplicates;
+
+interface Props {
+  table: Mergeable;
+  pair: { first: Candidate; second: Candidate; by: Likeness };
+}
+
+export function PairCard({ table, pair: { first, second, by } }: Props) {
+  const { navigate } = useAppNavigation();
+  const { workspace } = useSession();
+  const confirm = useConfirm();
+  const online = useOnlineChange();
+  const keep = useAction(async (kept: Candidate) => {
+    const duplicate = kept === first ? second : first;
+    const confirmed = await confirm({
+      title: text.mergeQuestion(duplicate.name, kept.name),
+      message: text.mergeWarning[table],
+      confirmLabel: text.merge,
+      danger: true,
+    });
+    if (!confirmed) return;
+    // Either record may still be waiting in this device's Outbox.
+    await workspace.syncNow();
+    const body = { into: kept.id };
+    await online((api) => api.call('POST', `/records/${table}/${duplicate.id}/merge`, { body }));
+    toast(text.merged);
+  });
+  return (
+    <Card title={text.by[by]}>
+      {[first, second].map((person) => (
+        <Stack key={person.id} gap="sm">
+          <Touchable onPress={() => navigate(PROFILES[table], { id: person.id })}>
+            <Text variant="strong">{person.name}</Text>
+            <Text variant="small" color="muted">
+              {[placeOf(person), person.phone].filter(Boolean).join(' · ')}
+            </Text>
+            <Text variant="small" color="muted">
+              {text.registered(formatDay(person.created_at), person.registered_by)}
+            </Text>
+          </Touchable>
+          <Button
+            variant="tonal"
+            label={text.keep}
+            aria-label={text.keepLabel(person.name)}
+            disabled={keep.busy}
+            onPress={() => keep.run(person)}
+          />
+        </Stack>
+      ))}
+    </Card>
+  );
+}
