@@ -4,6 +4,7 @@ import { ChoiceField, FormScreen, LocationField, PickerField, TextField } from '
 import { useRecordForm } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation, useHeader, useParams } from '@/navigation';
+import { LikelyMatches } from '../duplicates/LikelyMatches';
 
 const text = t.households;
 
@@ -35,6 +36,7 @@ export function HouseholdFormScreen() {
       <TextField control={control} name="head_name" kind="name" label={text.head} />
       <TextField control={control} name="address" label={text.address} optional />
       <TextField control={control} name="phone" kind="phone" label={text.phone} optional />
+      {!id && <LikelyMatches table="households" control={control} />}
       <LocationField form={form} label={text.location} />
       <ChoiceField
         control={control}

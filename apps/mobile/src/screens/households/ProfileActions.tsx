@@ -39,6 +39,11 @@ export function ProfileActions({ table, row }: Props) {
   useHeader({
     actions: row && [
       {
+        icon: 'history',
+        label: t.duplicates.history.title,
+        onPress: () => navigation.navigate('FieldHistory', { table, id: row.id }),
+      },
+      {
         icon: 'pencil-outline',
         label: words.edit,
         onPress: () => navigation.navigate(form, { id: row.id }),

@@ -12,6 +12,7 @@ import { formatDay } from '@/format';
 import { useRecord, useRecordForm } from '@/hooks';
 import { t } from '@/i18n';
 import { useHeader, useParams } from '@/navigation';
+import { LikelyMatches } from '../duplicates/LikelyMatches';
 
 const text = t.members;
 
@@ -82,6 +83,7 @@ function MemberForm({
       <TextField control={control} name="relation" label={text.relation} optional />
       <TextField control={control} name="id_number" kind="code" label={text.idNumber} optional />
       <TextField control={control} name="phone" kind="phone" label={t.households.phone} optional />
+      {!id && <LikelyMatches table="members" control={control} />}
       <SwitchField control={control} name="disability" label={text.disability} />
       <SwitchField control={control} name="is_beneficiary" label={text.beneficiary} />
     </FormScreen>

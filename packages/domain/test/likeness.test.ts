@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { likelyMatches, likelyPairs, nameKey } from './likeness';
+import { likelyMatches, likelyPairs, nameKey } from '../src';
 
 const person = (id, name, more = {}) => ({
   ...{ id, name, community_id: 'north', household_id: id },
