@@ -25,7 +25,7 @@ export const donors = {
   due: 'Follow-up due',
   dueNotice: (count: number) =>
     count === 1 ? '1 follow-up is due' : `${count.toLocaleString()} follow-ups are due`,
-  showDue: 'Show them',
+  showDue: 'Show follow-ups',
   details: 'Details',
   date: 'Date',
   remove: 'Delete donor',
