@@ -1,6 +1,7 @@
-import { Button, optionsOf } from '@/components';
+import { optionsOf } from '@/components';
 import { ChoiceField, FormScreen, LocationField, TextField } from '@/components/form';
-import { useDeleteRecord, useRecordForm } from '@/hooks';
+import { DeleteButton } from '@/components/form/DeleteButton';
+import { useRecordForm } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation, useHeader, useParams } from '@/navigation';
 
@@ -9,19 +10,9 @@ const text = t.communities;
 export function CommunityFormScreen() {
   const { id } = useParams('CommunityForm');
   const navigation = useAppNavigation();
-  const deleteRecord = useDeleteRecord();
   const form = useRecordForm({ table: 'communities', id, saved: text.saved });
   const { control, opened } = form;
   useHeader({ title: id ? text.edit : text.add });
-
-  async function remove() {
-    if (!opened) return;
-    const title = text.removeQuestion(opened.name);
-    const deletion = { title, message: text.removeWarning, done: text.removed };
-    if (!(await deleteRecord('communities', opened, deletion))) return;
-    await form.discard();
-    navigation.popToTop();
-  }
 
   return (
     <FormScreen form={form}>
@@ -35,9 +26,15 @@ export function CommunityFormScreen() {
       <TextField control={control} name="district" kind="name" label={text.district} optional />
       <LocationField form={form} label={text.centre} />
       <TextField control={control} name="notes" kind="multiline" label={text.notes} optional />
-      {opened && (
-        <Button variant="danger" icon="delete-outline" label={text.remove} onPress={remove} />
-      )}
+      <DeleteButton
+        table="communities"
+        form={form}
+        label={text.remove}
+        title={text.removeQuestion(opened?.name ?? '')}
+        message={text.removeWarning}
+        done={text.removed}
+        onDeleted={() => navigation.popToTop()}
+      />
     </FormScreen>
   );
 }
