@@ -43,6 +43,8 @@ export async function checkConvergence({ office, record, phones }) {
 
 /** Promise 6, whenever a phone is at rest. */
 export function checkBadge({ record }, phone) {
+  // No run lasts as long as a sign-in does.
+  if (phone.app.client.state.get().ended === 'expired') record.broke(6, 'signed out for no reason');
   if (!phone.workspace || phone.app.tasks > 0) return;
   const outbox = phone.outbox();
   const refused = outbox.filter(({ state }) => state === 'rejected');

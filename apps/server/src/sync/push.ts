@@ -110,5 +110,5 @@ export async function push(
     await releaseChanges(ledger.db, caller, applied);
     return results;
   });
-  return { results: outcome, mark };
+  return { results: outcome, mark, server_time: toTimestamp(context.now()) };
 }

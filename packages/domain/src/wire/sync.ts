@@ -68,7 +68,7 @@ export const result = z.object({
 });
 export type Result = z.infer<typeof result>;
 
-export const pushReply = z.object({ results: z.array(result), mark });
+export const pushReply = z.object({ results: z.array(result), mark, server_time: timestamp });
 export type PushReply = z.infer<typeof pushReply>;
 
 export const handoverReply = z.object({ held: z.int() });

@@ -1,6 +1,6 @@
 import { tokensReply, type Tokens } from '@ngo/domain';
 import type { Api, CallOptions, Method } from './api';
-import { hasCode } from './callError';
+import { hasCode, noAnswer } from './callError';
 
 /** Calls as one user. A refused token is refreshed once, and one refresh runs at a time. */
 export class SignedInApi {
@@ -26,7 +26,10 @@ export class SignedInApi {
       if (!hasCode(error, 'unauthorized')) throw error;
     }
     if (this.tokens === used) await (this.refreshing ??= this.refresh());
-    return send();
+    // A new token can run out while the app is suspended. Only a refused refresh signs out.
+    return send().catch((error: unknown) => {
+      throw hasCode(error, 'unauthorized') ? noAnswer('timeout') : error;
+    });
   }
 
   async changePassword(body: { current_password: string; password: string }) {

@@ -15,9 +15,8 @@ const MOST_CULPRITS = 10;
 async function send({ store, api, ports, pushPace, signal }: Link, { entries, ops }: Batch) {
   const { mark, clock, scope } = await store.read(readSettings);
   const started = ports.clock.now();
-  const now = trueTime(clock, started);
   const reply = await api.call('POST', '/sync/push', {
-    body: { sent_at: toTimestamp(now), mark: mark ?? undefined, ops },
+    body: { sent_at: toTimestamp(trueTime(clock, started)), mark: mark ?? undefined, ops },
     reply: pushReply,
     compress: true,
     timeoutMs: 90_000,
@@ -25,6 +24,8 @@ async function send({ store, api, ports, pushPace, signal }: Link, { entries, op
   });
   pushPace.took(ports.clock.now() - started);
   await store.write(async (sql) => {
+    // By its own clock, a phone that is months ahead would empty its journal too soon.
+    const now = Date.parse(reply.server_time);
     const settlement = { userId: scope.user.id, mark: reply.mark, now, newId: ports.newId };
     await settle(sql, entries, reply.results, settlement);
     await writeSettings(sql, { mark: reply.mark });
