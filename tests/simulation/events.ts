@@ -69,6 +69,23 @@ const changeStatus = toWorker(async ({ office, random }, user) => {
   return action;
 });
 
+const byId = (a, b) => a.id.localeCompare(b.id);
+
+async function mergeHouseholds({ office, random }) {
+  const live = (await office.rows('households')).filter((row) => !row.deleted).sort(byId);
+  const [duplicate, survivor] = [random.pick(live), random.pick(live)];
+  if (duplicate === survivor) return;
+  await office.asAdmin('POST', `/records/households/${duplicate.id}/merge`, { into: survivor.id });
+  return `${duplicate.id} into ${survivor.id}`;
+}
+
+async function restoreHousehold({ office, random }) {
+  const deleted = (await office.rows('households')).filter((row) => row.deleted);
+  const row = random.pick(deleted.filter((row) => !row.merged_into).sort(byId));
+  if (row) await office.asAdmin('POST', `/records/households/${row.id}/restore`);
+  return row?.id;
+}
+
 const CLOCK_ERRORS = [0, -3 * HOUR, 200 * DAY, 3_000 * DAY, -3_000 * DAY];
 
 /** All that can happen, with its weight. An event gives something falsy when it did not apply. */
@@ -93,6 +110,8 @@ export const EVENTS = Object.entries({
   assign: [3, assign],
   role: [1, changeRole],
   account: [1, changeStatus],
+  merge: [1, mergeHouseholds],
+  undelete: [1, restoreHousehold],
   'back up': [1, async ({ office, backups }) => backups.push(await office.backUp())],
   restore: [1, restoreServer],
 }).map(([name, [weight, happen]]) => [weight, { name, happen }]);
