@@ -21,7 +21,6 @@ export const first = [
     merged_into, trail, search`,
     'community_id, deleted, search',
   ),
-  'create index households_in_name_order on households (search, id) where deleted = 0',
   ...synced(
     'members',
     `community_id, household_id, name, gender, birth_date, age_approx, age_given_on, relation,
