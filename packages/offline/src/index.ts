@@ -30,6 +30,7 @@ export * from './queries/select';
 export * from './queries/serviceTypes';
 export * from './actions/checklists';
 export * from './queries/checklists';
+export * from './queries/requestCharts';
 export * from './queries/communities';
 export * from './queries/familySearch';
 export * from './queries/groups';

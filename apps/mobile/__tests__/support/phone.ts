@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { resetSystem } from './system';
 
 const networkListeners = new Set();
 
@@ -22,6 +23,7 @@ export const phone = {
     const folder = mkdtempSync(join(tmpdir(), 'ngo-phone-'));
     Object.assign(phone, { folder, keychain: new Map(), diskFull: false, position: null });
     phone.setOnline(true);
+    resetSystem();
   },
 
   wipe() {
@@ -32,6 +34,7 @@ export const phone = {
 
 export const netInfo = {
   configure() {},
+  async refresh() {},
   addEventListener(listener) {
     networkListeners.add(listener);
     return () => networkListeners.delete(listener);

@@ -10,6 +10,9 @@ beforeEach(() => {
 });
 
 jest.mock('expo-sqlite', () => require('./phone').sqlite);
+jest.mock('expo-notifications', () => require('./system').notifications);
+jest.mock('expo-task-manager', () => require('./system').taskManager);
+jest.mock('expo-background-task', () => require('./system').backgroundTask);
 jest.mock('expo-location', () => require('./phone').location);
 jest.mock('react-native-keychain', () => require('./phone').keychain);
 jest.mock('@react-native-community/netinfo', () => require('./phone').netInfo);

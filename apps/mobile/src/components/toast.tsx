@@ -12,8 +12,12 @@ interface Options {
   onPress?: () => void;
 }
 
+export const LONG_TOAST = 7000;
+
+export const hideToast = () => Toast.hide();
+
 export function toast(message: string, { tone = 'success', onPress }: Options = {}): void {
-  const visibilityTime = onPress || tone === 'danger' ? 7000 : 2500;
+  const visibilityTime = onPress || tone === 'danger' ? LONG_TOAST : 2500;
   Toast.show({ type: 'message', text1: message, visibilityTime, props: { tone, onPress } });
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -2,6 +2,7 @@ import type { Client, Workspace } from '@ngo/offline';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { listenForAssignments } from '@/notifications/listenForAssignments';
 import { createQueryClient, refetchOnChange } from './queryClient';
 import { SessionContext } from './session';
 
@@ -31,6 +32,7 @@ export function SessionProvider({ client, workspace, children }: Props) {
   const [queries] = useState(createQueryClient);
   useEffect(() => () => queries.clear(), [queries]);
   useEffect(() => refetchOnChange(queries, workspace), [queries, workspace]);
+  useEffect(() => listenForAssignments(workspace), [workspace]);
   useEffect(() => syncWhileInFront(workspace), [workspace]);
 
   const { status } = workspace;

@@ -1,6 +1,5 @@
-import { OPEN_STATUSES, readTrail } from '@ngo/domain';
+import { readTrail } from '@ngo/domain';
 import type { Sql } from '../ports';
-import { IN_LIST } from '../store/rows';
 import { readSettings } from '../store/settings';
 import type { Store } from '../store/store';
 
@@ -18,8 +17,10 @@ type Untold = Assignment & { assignee: string; creator: string; trail: string | 
  */
 export async function noteAssignments(sql: Sql) {
   const { scope, downloaded } = await readSettings(sql);
-  const mine = `from service_requests where assignee_id = ? and status ${IN_LIST} and deleted = 0`;
-  const params = [scope.user.id, JSON.stringify(OPEN_STATUSES)];
+  // Worded as the index of each user's open requests is.
+  const mine = `from service_requests where deleted = 0 and assignee_id is not null
+    and coalesce(assignee_id, created_by) = ? and (closed_at is not null) = 0`;
+  const params = [scope.user.id];
   await sql.run(`delete from noted_assignments where id not in (select id ${mine})`, params);
   await sql.run(`insert or ignore into noted_assignments select id, ? ${mine}`, [
     Number(!downloaded),

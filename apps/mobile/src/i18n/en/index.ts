@@ -1,4 +1,5 @@
 export { auth } from './auth';
+export { charts } from './charts';
 export { common } from './common';
 export { communities } from './communities';
 export { donors } from './donors';
@@ -12,6 +13,7 @@ export { households } from './households';
 export { initiatives } from './initiatives';
 export { map } from './map';
 export { members } from './members';
+export { notifications } from './notifications';
 export { requests } from './requests';
 export { serviceTypes } from './serviceTypes';
 export { settings } from './settings';

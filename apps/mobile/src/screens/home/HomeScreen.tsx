@@ -7,6 +7,7 @@ import { NoCommunities } from '../communities/NoCommunities';
 import { FindFamilyRow } from '../families/FindFamilyRow';
 import { MyOpenRequests } from '../requests/MyOpenRequests';
 import { FirstDownload } from './FirstDownload';
+import { RequestCharts } from './RequestCharts';
 import { SyncBadge } from './SyncBadge';
 
 const text = t.home;
@@ -36,7 +37,7 @@ function Overview() {
 
 export function HomeScreen() {
   const { navigate } = useAppNavigation();
-  const { user, organization } = useSession();
+  const { user, organization, isAdmin } = useSession();
   const downloaded = useDownloaded();
   return (
     <Screen>
@@ -50,6 +51,7 @@ export function HomeScreen() {
       <FindFamilyRow />
       {downloaded ? <Overview /> : <FirstDownload />}
       {downloaded && <MyOpenRequests />}
+      {downloaded && isAdmin && <RequestCharts />}
     </Screen>
   );
 }

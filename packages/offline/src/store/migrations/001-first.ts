@@ -47,6 +47,7 @@ export const first = [
     ([name, lead]) => `create index service_requests_${name} on service_requests
       (${lead}, priority <> 'urgent', created_at, id) where deleted = 0`,
   ),
+  'create index service_requests_resolved on service_requests (resolved_at, created_at) where deleted = 0',
   ...synced(
     'request_updates',
     'community_id, request_id, note, from_status, to_status, follows_id, outcome, request_version',

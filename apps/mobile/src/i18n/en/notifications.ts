@@ -1,0 +1,6 @@
+export const notifications = {
+  channel: 'Assigned requests',
+  assigned: (service: string, household: string) =>
+    `New request assigned: ${service} – ${household}`,
+  manyAssigned: (count: number) => `${count.toLocaleString()} new requests assigned`,
+};
