@@ -29,7 +29,8 @@ export class Phone {
   }
 
   outbox() {
-    const rows = this.db?.prepare('select * from outbox order by position').all() ?? [];
+    const hasTables = this.db?.pragma('user_version', { simple: true }) > 0;
+    const rows = hasTables ? this.db.prepare('select * from outbox order by position').all() : [];
     return rows.map((row) => ({
       ...row,
       ...JSON.parse(row.details),
