@@ -14,7 +14,14 @@ export interface ChecklistMember {
   id: string;
   name: string;
   head_name: string;
-  ticked: 0 | 1;
+}
+
+const selectTicked = ({ table }: Checklist) => `select member_id from ${table}
+  where ${CHECKLIST_OWNER[table]} = ? and deleted = 0 and member_id is not null`;
+
+export async function tickedMembers(sql: Reader, checklist: Checklist) {
+  const rows = await sql.all<{ member_id: string }>(selectTicked(checklist), [checklist.ownerId]);
+  return rows.map(({ member_id }) => member_id);
 }
 
 /** A community's members by name. Those who left or died are listed only while ticked. */
@@ -23,19 +30,17 @@ export function listChecklist(
   page: Page,
   search: string,
   communityId: string,
-  { table, ownerId }: Checklist,
+  checklist: Checklist,
 ) {
   const found = matches(search, 'm.search');
   return sql.all<ChecklistMember>(
     `select m.id, m.name,
-      (select head_name from households where id = m.household_id) as head_name,
-      m.id in (select member_id from ${table}
-        where ${CHECKLIST_OWNER[table]} = ? and deleted = 0 and member_id is not null) as ticked
+      (select head_name from households where id = m.household_id) as head_name
     from members m
-    where m.community_id = ? and m.deleted = 0 and (m.presence = 'present' or ticked)
-      and ${found.sql}
+    where m.community_id = ? and m.deleted = 0 and ${found.sql}
+      and (m.presence = 'present' or m.id in (${selectTicked(checklist)}))
     order by m.search, m.household_id, m.rowid limit ? offset ?`,
-    [ownerId, communityId, ...found.params, page.limit, page.offset],
+    [communityId, ...found.params, checklist.ownerId, page.limit, page.offset],
   );
 }
 

@@ -19,11 +19,3 @@ export function listGroupMembers(sql: Reader, page: Page, groupId: string) {
     page,
   });
 }
-
-export async function groupMemberIds(sql: Reader, groupId: string | undefined) {
-  const rows = await sql.all<{ member_id: string }>(
-    'select member_id from group_members where group_id = ? and deleted = 0',
-    [groupId ?? null],
-  );
-  return rows.map(({ member_id }) => member_id);
-}

@@ -1,4 +1,4 @@
-import { groupMemberIds, setTicked } from '@ngo/offline';
+import { setTicked, tickedMembers } from '@ngo/offline';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -27,7 +27,7 @@ export function GroupFormScreen() {
     async save(editor, values, opened): Promise<string> {
       const ownerId = await editor.save('groups', values, opened);
       for (const [memberId, ticked] of Object.entries(ticks)) {
-        await setTicked(editor, { table: 'group_members', ownerId }, memberId, ticked);
+        await setTicked(editor, { ...checklist, ownerId }, memberId, ticked);
       }
       return ownerId;
     },
@@ -37,7 +37,8 @@ export function GroupFormScreen() {
   const { field } = useController({ control, name: 'ticks' });
   const ticks: Ticks = field.value ?? {};
   const community: string = useWatch({ control, name: 'community_id' });
-  const saved = useLocalQuery(groupMemberIds, id).data ?? [];
+  const checklist = { table: 'group_members', ownerId: id ?? null } as const;
+  const saved = useLocalQuery(tickedMembers, checklist).data ?? [];
   const chosen = new Set(
     [...saved, ...Object.keys(ticks)].filter((member) => ticks[member] ?? true),
   );
@@ -61,7 +62,7 @@ export function GroupFormScreen() {
       <Sheet kind="list" title={text.choose} visible={choosing} onClose={() => setChoosing(false)}>
         <MemberChecklist
           communityId={community}
-          checklist={{ table: 'group_members', ownerId: id ?? null }}
+          checklist={checklist}
           unsaved={ticks}
           onTick={(member, ticked) => field.onChange({ ...ticks, [member]: ticked })}
         />

@@ -1,7 +1,7 @@
-import { listChecklist, type Checklist, type ChecklistMember } from '@ngo/offline';
+import { listChecklist, tickedMembers, type Checklist, type ChecklistMember } from '@ngo/offline';
 import { useState, type ReactNode } from 'react';
 import { CheckRow, EmptyState, NoMatches, PagedList, SearchField } from '@/components';
-import { usePagedQuery } from '@/hooks';
+import { useLocalQuery, usePagedQuery } from '@/hooks';
 import { t } from '@/i18n';
 
 const text = t.groups;
@@ -28,8 +28,10 @@ export function MemberChecklist({
 }: Props) {
   const [search, setSearch] = useState('');
   const list = usePagedQuery(listChecklist, search, communityId, checklist);
-  function row({ id, name, head_name, ticked }: ChecklistMember) {
-    const checked = unsaved?.[id] ?? Boolean(ticked);
+  // Apart from the list, whose page for an earlier search is shown again before it is re-read.
+  const ticked = new Set(useLocalQuery(tickedMembers, checklist).data);
+  function row({ id, name, head_name }: ChecklistMember) {
+    const checked = unsaved?.[id] ?? ticked.has(id);
     return (
       <CheckRow
         label={name}
