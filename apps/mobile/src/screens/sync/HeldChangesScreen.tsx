@@ -49,13 +49,14 @@ export function HeldChangesScreen() {
     />
   ) : undefined;
   return (
-    <Screen scroll={false} footer={exportButton}>
+    <Screen scroll={false}>
       <PagedList
         list={{ items: changes, error: null, retry }}
         keyOf={({ operation }) => operation.op_id}
         header={
           <>
             {exportButton && <Notice message={text.explain} />}
+            {exportButton}
             {missing(text.serverMissing, serverError)}
             {missing(text.deviceMissing, deviceError)}
           </>

@@ -1,3 +1,4 @@
+import { pick } from '@ngo/domain';
 import type { QueuedChange } from '@ngo/offline';
 import { ActionRow, Card, Pill, toast, type Line } from '@/components';
 import { formatMoment } from '@/format';
@@ -33,6 +34,8 @@ export function RejectedCard({ change }: { change: QueuedChange }) {
     [text.conflict.mine(groupLabel(group)), op === 'upsert' && words.ofGroup(payload, group)],
     [text.conflict.theirs(groupLabel(group)), words.ofGroup(theirs, group)],
   ]);
+  // Discard drops these too, so they are shown beside the ones in conflict.
+  const undisputed = Object.keys(payload).filter((name) => !clashes.flat().includes(name));
   const editable = !conflict && editableFields(change, isAdmin).length > 0;
   return (
     <Card
@@ -41,7 +44,8 @@ export function RejectedCard({ change }: { change: QueuedChange }) {
       pill={<Pill label={text.states.rejected} tone="danger" />}
       lines={[
         [text.saved, formatMoment(change.madeAt)],
-        ...(needsChoice ? bothValues : words.lines(payload, base === null)),
+        ...(needsChoice ? bothValues : []),
+        ...words.lines(pick(payload, undisputed), base === null),
       ]}
     >
       <ActionRow
