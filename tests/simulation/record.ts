@@ -55,9 +55,9 @@ export function writesIn(history) {
   // A merge copies texts to the survivor, which is nobody's save.
   const merges = history.filter(({ changes }) => JSON.parse(changes).merged_into);
   return history.flatMap(({ table_name, row_id, changes, change_seq }) => {
-    if (merges.some((merge) => merge.change_seq === change_seq)) return [];
     const fields = JSON.parse(changes);
     if (fields.deleted?.[1]) return [{ trace: `delete ${row_id}` }];
+    if (merges.some((merge) => merge.change_seq === change_seq)) return [];
     if (table_name === 'attendance') return [{ trace: `tick ${row_id}` }];
     return Object.values(fields)
       .filter(([, value]) => isText(value))

@@ -78,8 +78,12 @@ export class User {
     const { table, row } = form;
     const field = this.world.random.pick(TEXT_FIELDS[table]);
     const text = this.world.record.newText();
+    // An old form may replace what the same person has typed since, but nobody else's text.
+    const latest = this.phone.rows(table).find(({ id }) => id === row.id)?.[field];
+    const isOwn = this.world.record.saves.get(latest)?.phone === this.phone;
+    const seen = isOwn ? [row[field], latest] : [row[field]];
     const work = (editor) => editor.save(table, { ...changes, [field]: text }, row);
-    return `${table}.${field} over "${row[field]}" ${await this.save(() => text, [row[field]], work)}`;
+    return `${table}.${field} over "${row[field]}" ${await this.save(() => text, seen, work)}`;
   }
 
   async move() {
