@@ -101,6 +101,8 @@ export class Repairs {
     const change = { table, row_id, op, payload, base, base_version, changeId, madeAt };
     const redirected = await redirect(recordSource(this.desk.sql), { ...change, ...revision });
     const movedOn = base && redirected.row_id !== row_id;
-    await enqueue(this.desk, { ...redirected, ...(movedOn && { base_version: UNKNOWN_VERSION }) });
+    // The versions of a merged duplicate say nothing about the record that it was merged into.
+    const afresh = movedOn && { base_version: UNKNOWN_VERSION, rejection: null };
+    await enqueue(this.desk, { ...redirected, ...afresh });
   }
 }
