@@ -1,0 +1,49 @@
+import { DAY } from '@ngo/domain';
+import { expect, test } from 'vitest';
+import { startWorld, syncAll } from './support';
+
+test('five synced rows return after the server goes back to an earlier backup', async () => {
+  const { world, admin, worker, home } = await startWorld();
+  const restore = await world.backUp();
+  for (let n = 0; n < 5; n++) await worker.create('members', { household_id: home, name: `M${n}` });
+  await syncAll(worker, admin);
+  await restore();
+
+  await admin.sync();
+  expect(await admin.rows('members')).toEqual([]);
+  await syncAll(worker, admin);
+  expect(await admin.rows('members')).toHaveLength(5);
+  expect(await worker.queue()).toEqual([]);
+});
+
+test('an edit to a row that a restore lost goes by itself once the row is back, and reaches all', async () => {
+  const { world, admin, worker, home } = await startWorld();
+  const restore = await world.backUp();
+  const id = await worker.create('members', { household_id: home, name: 'Chandra' });
+  await syncAll(worker, admin);
+  await restore();
+  await admin.edit('members', id, { relation: 'Aunt' });
+  await admin.sync();
+  expect(await admin.queue()).toMatchObject([{ rejection: { reason: 'parent_missing' } }]);
+
+  await syncAll(worker, admin);
+  expect(await admin.queue()).toEqual([]);
+  // That sync began with nothing to send and still wrote, so the worker is one write behind.
+  expect(await worker.find('members', id)).toMatchObject({ version: 1 });
+  await worker.sync();
+  expect(await worker.find('members', id)).toMatchObject({ version: 2, relation: 'Aunt' });
+});
+
+test('a clock that jumps months ahead does not empty the journal that a restore needs', async () => {
+  const { world, admin, worker, home } = await startWorld();
+  const restore = await world.backUp();
+  await worker.create('members', { household_id: home, name: 'Before' });
+  await worker.sync();
+  worker.skew = 200 * DAY;
+  await worker.create('members', { household_id: home, name: 'After' });
+  await worker.sync();
+  await restore();
+
+  await syncAll(worker, admin);
+  expect((await admin.rows('members')).map(({ name }) => name).sort()).toEqual(['After', 'Before']);
+});
