@@ -1,8 +1,7 @@
 import { fromStored } from '@ngo/domain';
 import { Client } from '@ngo/offline';
-import Sqlite from 'better-sqlite3';
 import { PASSWORD } from '../support/api';
-import { sqlitePort } from '../support/sqlitePort';
+import { DeviceStorage, devicePorts } from '../support/devicePorts';
 import { ADDRESS } from './office';
 
 /** One user's phone. Its database and keychain outlive the app, which may die at any statement. */
@@ -12,12 +11,16 @@ export class Phone {
   statementsLeft = Infinity;
   /** Forms that are open: each saves what it opened with, however old that has become. */
   forms = [];
-  private readonly keychain = new Map();
+  private readonly storage = new DeviceStorage();
 
   constructor(
     private readonly world,
     readonly user,
   ) {}
+
+  get db() {
+    return [...this.storage.files.values()][0];
+  }
 
   get workspace() {
     return this.app.dead ? undefined : this.app.client.state.get().workspace;
@@ -58,28 +61,22 @@ export class Phone {
           },
         ]),
       );
-    app.client = new Client({
+    const { databases, secrets } = this.storage;
+    const ports = {
       ...mortal({ http: (request) => network.send(this, request) }),
       databases: mortal({
-        open: () => mortal(sqlitePort((this.db ??= new Sqlite(':memory:')))),
-        remove: () => {
-          this.db.close();
-          this.db = undefined;
-          record.cleared(this);
-        },
+        open: async (name) => mortal(await databases.open(name)),
+        remove: (name) => databases.remove(name).then(() => record.cleared(this)),
       }),
-      secrets: mortal({
-        get: (key) => this.keychain.get(key) ?? null,
-        set: (key, value) => this.keychain.set(key, value),
-        remove: (key) => this.keychain.delete(key),
-      }),
+      secrets: mortal(secrets),
       clock: { now: () => office.now + this.clockError, after: () => () => {} },
       connectivity: { isOnline: () => this.online, onChange: () => () => {} },
       newId: random.id,
       reportError: (code) => {
         if (code === 'sync_storage' && !app.dead) record.broke(6, 'a sync crashed');
       },
-    });
+    };
+    app.client = new Client(devicePorts(ports));
     await app.client.start();
   }
 

@@ -5,7 +5,7 @@ test('signing out clears a device with an empty Outbox', async () => {
   const { worker } = await startWorld();
   await worker.client.signOut();
   expect(worker.files.size).toBe(0);
-  expect(worker.secrets.has('session')).toBe(false);
+  expect(worker.keychain.has('session')).toBe(false);
 });
 
 test('the next user neither sees nor sends what the first left unsent', async () => {

@@ -1,40 +1,30 @@
 import { Client, findRow, listQueuedChanges, selectRows } from '@ngo/offline';
-import Database from 'better-sqlite3';
-import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import { startServer, testDatabase } from '../../apps/server/test/support/server';
 import { SETUP_CODE } from '../../apps/server/test/support/client';
+import { DeviceStorage, devicePorts } from '../support/devicePorts';
 import { injectHttp } from '../support/injectHttp';
-import { sqlitePort } from '../support/sqlitePort';
 
 export const SERVER = 'https://ngo.example.org';
 export const PASSWORD = 'a long password';
 
 /** A phone with the real engine. `network` stands between it and the server. */
-export class Phone {
-  files = new Map();
-  secrets = new Map();
+export class Phone extends DeviceStorage {
   online = true;
   skew = 0;
   timers = new Set<{ ms: number; callback: () => void }>();
   network = (request, send) => send(request);
   client;
 
-  constructor(private world) {}
+  constructor(private world) {
+    super();
+  }
 
   async launch() {
-    const { files, secrets, world } = this;
-    this.client = new Client({
-      databases: {
-        open: async (name) =>
-          sqlitePort(files.get(name) ?? files.set(name, new Database(':memory:')).get(name)),
-        remove: async (name) => void files.delete(name),
-      },
-      http: (request) =>
-        this.network(
-          request,
-          injectHttp(() => world.server.app),
-        ),
+    const { world } = this;
+    const send = injectHttp(() => world.server.app);
+    const ports = {
+      http: (request) => this.network(request, send),
       clock: {
         now: () => world.now + this.skew,
         after: (ms, callback) => {
@@ -44,14 +34,8 @@ export class Phone {
         },
       },
       connectivity: { isOnline: () => this.online, onChange: () => () => {} },
-      secrets: {
-        get: async (key) => secrets.get(key) ?? null,
-        set: async (key, value) => void secrets.set(key, value),
-        remove: async (key) => void secrets.delete(key),
-      },
-      newId: randomUUID,
-      reportError: () => {},
-    });
+    };
+    this.client = new Client(devicePorts(ports, this));
     await this.client.start();
     return this;
   }
