@@ -25,6 +25,36 @@ test.each([
   expect(readNumber(typed, 'ambiguous')).toEqual({ value }),
 );
 
+test.each([
+  ['contributions', 'amount', '1 50 000', 150000],
+  ['contributions', 'amount', '1’500.50', 1500.5],
+  ['contributions', 'amount', '12 50', /one number/],
+  ['contributions', 'amount', '₹500', /without a currency/],
+  ['contributions', 'amount', '500/-', /without a currency/],
+  ['service_records', 'quantity', '5 kg', /without a currency, unit/],
+  ['service_records', 'quantity', '1 1/2', /one number/],
+  ['households', 'lat', '1.29° S', -1.29],
+  ['households', 'lng', '36,82 e', 36.82],
+  ['households', 'lng', '-0.12°', -0.12],
+  ['households', 'lat', '36.82 E', /only the number/],
+  ['households', 'lat', '27, 85', /one number/],
+  ['households', 'lng', '1 17', /one number/],
+  ['households', 'phone', '030/1234567', '0301234567'],
+  ['households', 'phone', '555 1234 / 555 6789', /only one/],
+  ['members', 'birth_date', '25031990', '1990-03-25'],
+  ['members', 'birth_date', '19900325', '1990-03-25'],
+  ['members', 'birth_date', '01021990', /two ways/],
+  ['donors', 'email', ' Anil.Shah+ngo@Example.ORG ', 'anil.shah+ngo@example.org'],
+  ['donors', 'email', 'अनिल@डाटामेल.भारत', 'अनिल@डाटामेल.भारत'],
+  ['donors', 'email', 'anil@example,org', /such as/],
+  ['donors', 'email', 'anil@example', /such as/],
+  ['donors', 'email', 'mailto:anil@example.org', /such as/],
+])('%s.%s typed as “%s” gives %s', (table, field, typed, expected) => {
+  const { values, problems } = readValues(table, { [field]: typed }, TODAY);
+  if (expected instanceof RegExp) expect(problems[field]).toMatch(expected);
+  else expect(values[field]).toBe(expected);
+});
+
 test('a lone separator before three digits depends on the field', () => {
   expect(readNumber('1,500', 'ambiguous').problem).toContain('1500 or 1.50');
   expect(readNumber('27,700', 'decimal')).toEqual({ value: 27.7 });

@@ -87,9 +87,12 @@ export const phone = () => textField({ problem: 'Enter a phone number.' }, readP
 
 export const date = () => textField({ problem: 'Enter a date.' }, readDate);
 
+// Stricter than zod's Unicode pattern, which takes name@example,org and <name@example.org>.
+const EMAIL = /^[^\s@",;:<>()]{1,64}@(?:[\p{L}\p{M}\d-]+\.)+[\p{L}\p{M}\d-]{2,}$/u;
+
 export const email = () =>
   textField({ problem: 'Enter an e-mail address.' }, (text) =>
-    text.length <= 254 && z.regexes.unicodeEmail.test(text)
+    text.length <= 254 && EMAIL.test(text)
       ? { value: text.toLowerCase() }
       : { problem: 'Enter an e-mail address such as name@example.org.' },
   );

@@ -29,6 +29,7 @@ function calendarDay(year: number, month: number, day: number): Reading<string> 
 export function readDate(text: string): Reading<string> {
   const parts =
     foldText(text)
+      .replace(/^(\d\d)(\d\d)((?:19|20)\d\d)$/, '$1-$2-$3')
       .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
       .replace(/(\d)(?:st|nd|rd|th)\b|\bof\b/g, '$1')
       .match(/\d+|\p{L}+/gu) ?? [];
