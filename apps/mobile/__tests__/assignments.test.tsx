@@ -54,7 +54,7 @@ test('background sync announces a new assignment once, and a tap opens it from a
   expect(shown()).toEqual([MESSAGE]);
 });
 
-test('background sync uploads, sums up a burst, and ends with its notifications at sign-out', async () => {
+test('background sync uploads, announces each of a burst, and ends with its notifications at sign-out', async () => {
   const { admin, ravi, assign } = await arrange();
   const client = await closedApp(ravi);
   phone.setOnline(false);
@@ -64,11 +64,12 @@ test('background sync uploads, sums up a burst, and ends with its notifications 
   await workspace.change((editor) =>
     editor.save('households', { community_id, head_name: 'Binod Rao' }),
   );
-  for (let count = 0; count < 6; count++) await assign();
+  const ids = await Promise.all(Array.from({ length: 6 }, () => assign()));
   phone.setOnline(true);
   await runTask();
   expect(await admin.rows('households')).toHaveLength(2);
-  expect(shown()).toEqual(['6 new requests assigned']);
+  expect(shown()).toEqual(ids.map(() => MESSAGE));
+  expect(system.shown.map(({ content }) => content.data.requestId).sort()).toEqual(ids.sort());
   expect([...system.scheduled]).toEqual(['sync']);
 
   await client.signOut();

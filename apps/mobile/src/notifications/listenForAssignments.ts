@@ -26,7 +26,7 @@ export function listenForAssignments(workspace: Workspace): () => void {
   const stops = [
     storeToken(workspace, gateway),
     gateway.onReceive((push) => void tray.show(push).catch(reportException)),
-    gateway.onOpen((id) => (id ? openScreen('Request', { id }) : openScreen('Requests', {}))),
+    gateway.onOpen((id) => openScreen('Request', { id })),
   ];
   return () => stops.forEach((stop) => stop());
 }

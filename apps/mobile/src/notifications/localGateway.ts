@@ -6,15 +6,11 @@ import { secrets } from '@/platform/secrets';
 import { tray } from '@/platform/tray';
 import type { Push, PushGateway } from './types';
 
-const MOST_AT_ONCE = 5;
 const TOKEN_KEY = 'push-token';
 
 /** What sync has brought since anyone last asked. */
 export async function takePushes({ store }: Workspace): Promise<Push[]> {
   const assignments = await takeAssignments(store);
-  if (assignments.length > MOST_AT_ONCE) {
-    return [{ message: t.notifications.manyAssigned(assignments.length) }];
-  }
   return assignments.map(({ requestId, service, household }) => ({
     message: t.notifications.assigned(service, household),
     requestId,

@@ -1,7 +1,6 @@
 export interface Push {
   message: string;
-  /** Missing when the message stands for several requests. */
-  requestId?: string;
+  requestId: string;
 }
 
 type Unsubscribe = () => void;
@@ -11,7 +10,7 @@ export interface PushGateway {
   register(): Promise<string | null>;
   onReceive(listener: (push: Push) => void): Unsubscribe;
   /** Also tells of the tap that launched the app. */
-  onOpen(listener: (requestId?: string) => void): Unsubscribe;
+  onOpen(listener: (requestId: string) => void): Unsubscribe;
 }
 
 /** Where a platform shows messages. */

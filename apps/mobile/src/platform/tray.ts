@@ -38,7 +38,7 @@ export const tray: Tray = {
       // Otherwise the next sign-in would open it again.
       Notifications.clearLastNotificationResponse();
       const requestId = response.notification.request.content.data?.requestId;
-      listener(typeof requestId === 'string' ? requestId : undefined);
+      if (typeof requestId === 'string') listener(requestId);
     }
     open(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(open);

@@ -1,7 +1,7 @@
 import { hideToast, LONG_TOAST, toast } from '@/components/toast';
 import type { Push, Tray } from '@/notifications/types';
 
-const listeners = new Set<(requestId?: string) => void>();
+const listeners = new Set<(requestId: string) => void>();
 /** The first is on screen. A toast replaces the one before it, so the rest wait their turn. */
 let queue: Push[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;

@@ -2,5 +2,4 @@ export const notifications = {
   channel: 'Assigned requests',
   assigned: (service: string, household: string) =>
     `New request assigned: ${service} – ${household}`,
-  manyAssigned: (count: number) => `${count.toLocaleString()} new requests assigned`,
 };
