@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { decodeJwt } from 'jose';
 import { expect, test } from 'vitest';
 import { issueCode } from '../src/auth/codes';
 import { ORGANIZATION, PASSWORD, refusal, upsert } from './support/client';
@@ -102,14 +103,25 @@ test('edits to a user and to the organization reach devices', async () => {
   });
 });
 
-test('a push token moves no version, and belongs to whoever set it last', async () => {
-  const { admin, worker, context } = await startOrganization();
+test('a push token moves no version, belongs to whoever set it last, and goes at sign-out', async () => {
+  const { admin, worker, guest, context } = await startOrganization();
   const { cursor } = await admin.pull();
   await admin.ok('PUT', '/me/push-token', { push_token: 'shared-phone' });
   await worker.ok('PUT', '/me/push-token', { push_token: 'shared-phone' });
   expect((await admin.pull(cursor)).cursor).toBe(cursor);
   const accounts = context.db.selectFrom('accounts').select('push_token').orderBy('email');
   expect(await accounts.execute()).toEqual([{ push_token: null }, { push_token: 'shared-phone' }]);
+  await guest.ok('POST', '/auth/logout', worker.tokens);
+  expect(await accounts.execute()).toEqual([{ push_token: null }, { push_token: null }]);
+});
+
+test('a profile’s auth_subject is the subject of the user’s tokens', async () => {
+  const { worker } = await startOrganization();
+  const { user } = await worker.ok('GET', '/me/scope');
+  expect([user.auth_subject, decodeJwt(worker.tokens.access_token).sub]).toEqual([
+    worker.id,
+    worker.id,
+  ]);
 });
 
 test('a deactivated user’s changes are held, once, and not applied', async () => {

@@ -1,4 +1,4 @@
-import { findAccount, requireActive } from './accounts';
+import { findAccount, requireActive, storePushToken } from './accounts';
 import type { AuthContext } from './authContext';
 import { issueTokens, readToken, unauthorized, type SignIn, type TokenKind } from './tokens';
 
@@ -51,5 +51,7 @@ export async function refreshSignIn(context: AuthContext, token: string) {
 
 export async function endSignIn(context: AuthContext, token: string) {
   const signIn = await readToken(context, 'refresh', token);
-  if (signIn) await record(context, signIn, 1);
+  if (!signIn) return;
+  await record(context, signIn, 1);
+  await storePushToken(context.db, signIn.userId, null);
 }

@@ -28,6 +28,7 @@ export async function issueTokens({ signingKey, now }: AuthContext, signIn: Sign
   const sign = (kind: TokenKind) =>
     new SignJWT({ signIn })
       .setProtectedHeader({ alg: 'HS256' })
+      .setSubject(signIn.userId)
       .setAudience(kind)
       .setExpirationTime(new Date(now() + TOKEN_LIFETIME[kind]))
       .sign(signingKey);

@@ -15,7 +15,7 @@ export async function addUser(ledger: Ledger, by: string, id: string, user: User
     .returning('user_id')
     .executeTakeFirst();
   if (!added) throw new ApiError(409, 'email_taken', 'This e-mail address already has an account.');
-  await addRow(ledger, by, 'users', id, user);
+  await addRow(ledger, by, 'users', id, { ...user, auth_subject: id });
   return requireRow(ledger, 'users', id);
 }
 

@@ -1,5 +1,5 @@
 import { isTimeZone } from '../calendar';
-import { entity } from './entity';
+import { entity, unset } from './entity';
 import * as f from './fields';
 
 export const ROLES = ['admin', 'field'] as const;
@@ -27,10 +27,11 @@ export const users = entity({
     role: f.choice(ROLES),
     status: f.withDefault(f.choice(USER_STATUSES), 'invited'),
   },
-  derived: {},
+  /** `auth_subject` is the `sub` of the user's tokens. */
+  derived: { auth_subject: unset },
   audience: 'organization',
   writer: 'server',
-  privateColumns: ['email', 'role', 'status'],
+  privateColumns: ['auth_subject', 'email', 'role', 'status'],
 });
 
 export const community_assignments = entity({

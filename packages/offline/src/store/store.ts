@@ -1,8 +1,9 @@
 import { Observable } from '../observable';
 import type { Sql } from '../ports';
 import { first } from './migrations/001-first';
+import { authSubject } from './migrations/002-auth-subject';
 
-const MIGRATIONS = [first];
+const MIGRATIONS = [first, authSubject];
 
 export type Reader = Pick<Sql, 'all'>;
 
