@@ -43,4 +43,5 @@ export * from './queries/requests';
 export * from './queries/requestTimeline';
 export * from './queries/serviceChoices';
 export * from './actions/requests';
+export * from './actions/serviceTypes';
 export * from './queries/users';

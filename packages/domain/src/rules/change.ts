@@ -5,7 +5,7 @@ import { requireValues, type Input } from '../entities/validation';
 import { planDeletion } from './deletion';
 import { planDonorStage } from './donorStage';
 import { checkLinks } from './links';
-import { planCommunityMove, planHistoryMove } from './moves';
+import { checkMovable, planCommunityMove, planHistoryMove } from './moves';
 import { checkAdminFields, type Actor } from './permissions';
 import { Plan, newRow, type RecordSource, type Write } from './plan';
 import { Refusal } from './refusal';
@@ -77,7 +77,10 @@ async function planUpsert(
   plan.write(table, id, patch);
 
   const row = { ...stored, ...patch };
-  if (stored && community && moved) await planCommunityMove(plan, table, id, community);
+  if (stored && community && moved) {
+    await checkMovable(plan, table, id);
+    await planCommunityMove(plan, table, id, community);
+  }
   if (stored && table === 'members' && 'household_id' in changed) {
     const { household_id, community_id } = row as Row<'members'>;
     await planHistoryMove(plan, id, { household_id, community_id });
@@ -103,6 +106,12 @@ export async function planChange(
   const plan = new Plan(source);
   if (change.op === 'upsert') await planUpsert(plan, change, stored, context);
   else if (!stored) throw new Refusal('parent_missing', 'This record could not be found.');
-  else if (!stored.deleted) await planDeletion(plan, change.table, stored.id);
+  else if (!stored.deleted) {
+    await planDeletion(plan, change.table, stored.id);
+    if (change.table === 'contributions') {
+      const gift = { ...stored, deleted: true } as Row<'contributions'>;
+      await planDonorStage(plan, gift, context.today);
+    }
+  }
   return plan.writes;
 }

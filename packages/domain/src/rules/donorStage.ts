@@ -4,21 +4,22 @@ import type { Plan } from './plan';
 type Donor = Pick<Row<'donors'>, 'stage' | 'created_at'>;
 
 /** Gifts dated before this day are more than twelve months old. */
-export const lapseCutoff = (today: string) => `${Number(today.slice(0, 4)) - 1}${today.slice(4)}`;
+const lapseCutoff = (today: string) => `${Number(today.slice(0, 4)) - 1}${today.slice(4)}`;
 
 export function donorStage(donor: Donor, lastGift: string | null, today: string): Donor['stage'] {
   if (lastGift === null && donor.stage !== 'active') return donor.stage;
   return (lastGift ?? donor.created_at.slice(0, 10)) < lapseCutoff(today) ? 'lapsed' : 'active';
 }
 
-/** Brings a donor's stored stage up to date with a contribution that is being saved. */
+/** Brings a donor's stored stage up to date with a contribution that is being saved or deleted. */
 export async function planDonorStage(plan: Plan, gift: Row<'contributions'>, today: string) {
   const donor = await plan.source.get('donors', gift.donor_id);
   if (!donor) return;
-  const others = await plan.liveLinkedTo('contributions', 'donor_id', donor.id);
-  const lastGift = others
-    .filter((other) => other.id !== gift.id)
-    .reduce((last, other) => (other.date > last ? other.date : last), gift.date);
-  const stage = donorStage(donor, lastGift, today);
+  const stored = await plan.liveLinkedTo('contributions', 'donor_id', donor.id);
+  const lastGift = [...stored.filter(({ id }) => id !== gift.id), ...(gift.deleted ? [] : [gift])]
+    .map(({ date }) => date)
+    .sort()
+    .pop();
+  const stage = lastGift ? donorStage(donor, lastGift, today) : 'lead';
   if (stage !== donor.stage) plan.write('donors', donor.id, { stage }, { keepsVersion: true });
 }

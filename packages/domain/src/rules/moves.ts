@@ -1,6 +1,27 @@
 import { BACKLINKS, ENTITIES } from '../entities/registry';
 import type { Table } from '../entities/tables';
 import type { Plan } from './plan';
+import { Refusal } from './refusal';
+
+async function listsMembers(plan: Plan, table: Table, id: string): Promise<boolean> {
+  if (table === 'groups')
+    return (await plan.liveLinkedTo('group_members', 'group_id', id)).length > 0;
+  if (table === 'sessions') {
+    return (await plan.liveLinkedTo('attendance', 'session_id', id)).some((row) => row.member_id);
+  }
+  if (table !== 'trainings') return false;
+  for (const session of await plan.liveLinkedTo('sessions', 'training_id', id)) {
+    if (await listsMembers(plan, 'sessions', session.id)) return true;
+  }
+  return false;
+}
+
+/** A checklist is of one community's members, so it cannot go to another with any of them ticked. */
+export async function checkMovable(plan: Plan, table: Table, id: string) {
+  if (!(await listsMembers(plan, table, id))) return;
+  const message = 'Members of its present community are ticked in it. Untick them first.';
+  throw new Refusal('invalid', message, ENTITIES[table].parent);
+}
 
 /** Takes everything under a row along to the row's new community. */
 export async function planCommunityMove(plan: Plan, table: Table, id: string, community: string) {

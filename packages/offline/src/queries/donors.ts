@@ -1,7 +1,9 @@
-import { donorStage, lapseCutoff, type Row } from '@ngo/domain';
+import { donorStage, type Row } from '@ngo/domain';
+import { IN_LIST } from '../store/rows';
 import type { Reader } from '../store/store';
 import { allOf, countRows, matches, selectRows, where, type Condition, type Page } from './select';
 
+const BY_NAME = 'r.search, r.id';
 const GIFTS = 'from contributions where donor_id = r.id and deleted = 0';
 const LAST_GIFT = `select max(date) ${GIFTS}`;
 
@@ -27,7 +29,7 @@ async function selectDonors(sql: Reader, today: string, condition: Condition, pa
       follow_up: NEXT_FOLLOW_UP,
     },
     where: condition,
-    orderBy: 'r.search, r.id',
+    orderBy: BY_NAME,
     page,
   });
   return rows.map((row) => ({
@@ -38,32 +40,49 @@ async function selectDonors(sql: Reader, today: string, condition: Condition, pa
 }
 
 export type DonorSummary = Awaited<ReturnType<typeof selectDonors>>[number];
-export type DonorFilter = Row<'donors'>['stage'] | 'due' | 'all';
+type Stage = Row<'donors'>['stage'];
+export type DonorFilter = Stage | 'due' | 'all';
 
-/** The stages are those of `donorStage`, as a condition that a page can be cut from. */
-function donorsIn(filter: DonorFilter, today: string) {
-  if (filter === 'all') return undefined;
-  if (filter === 'due') {
-    const planned = 'select donor_id from interactions where follow_up <= ?';
-    return where(`r.id in (${planned}) and (${NEXT_FOLLOW_UP}) <= ?`, today, today);
-  }
-  const since = `coalesce((${LAST_GIFT}), iif(r.stage = 'active', r.created_at, null))`;
-  const stage = `case ${since} < ? when 1 then 'lapsed' when 0 then 'active' else r.stage end`;
-  return where(`${stage} = ?`, lapseCutoff(today), filter);
+function followUpDue(today: string) {
+  const planned = 'select donor_id from interactions where follow_up <= ?';
+  return where(`r.id in (${planned}) and (${NEXT_FOLLOW_UP}) <= ?`, today, today);
 }
 
-export function listDonors(
+type StageFacts = Pick<Row<'donors'>, 'id' | 'stage' | 'created_at'> & Pick<Summary, 'last_gift'>;
+
+/** Only `donorStage` knows a stage, so donors are put to it in growing batches until a page is full. */
+async function idsInStage(sql: Reader, page: Page, today: string, stage: Stage, among: Condition) {
+  const end = page.offset + page.limit;
+  const ids: string[] = [];
+  for (let offset = 0, limit = 4 * end; ids.length < end; offset += limit, limit *= 2) {
+    const batch = await sql.all<StageFacts>(
+      `select id, stage, created_at, (${LAST_GIFT}) as last_gift from donors r
+      where r.deleted = 0 and ${among.sql} order by ${BY_NAME} limit ? offset ?`,
+      [...among.params, limit, offset],
+    );
+    for (const donor of batch) {
+      if (donorStage(donor, donor.last_gift, today) === stage) ids.push(donor.id);
+    }
+    if (batch.length < limit) break;
+  }
+  return ids.slice(page.offset, end);
+}
+
+export async function listDonors(
   sql: Reader,
   page: Page,
   today: string,
   filter: DonorFilter,
   search: string,
 ) {
-  return selectDonors(sql, today, allOf(matches(search), donorsIn(filter, today)), page);
+  const found = allOf(matches(search), filter === 'due' && followUpDue(today));
+  if (filter === 'all' || filter === 'due') return selectDonors(sql, today, found, page);
+  const ids = await idsInStage(sql, page, today, filter, found);
+  return selectDonors(sql, today, where(`r.id ${IN_LIST}`, JSON.stringify(ids)));
 }
 
 export function countFollowUpsDue(sql: Reader, today: string) {
-  return countRows(sql, 'donors', donorsIn('due', today));
+  return countRows(sql, 'donors', followUpDue(today));
 }
 
 export async function findDonor(sql: Reader, id: string, today: string) {

@@ -55,8 +55,5 @@ export const duplicates = {
     empty: 'empty',
     masked: '••••',
     elsewhere: 'not on this device',
-    latitude: 'Latitude',
-    longitude: 'Longitude',
-    accuracy: 'Accuracy in metres',
   },
 };

@@ -12,6 +12,7 @@ export const households = {
   address: 'Address',
   location: 'Location',
   accuracy: 'Accuracy',
+  accuracyInMetres: 'Accuracy in metres',
   metres: (metres: number) => `About ${Math.ceil(metres)} m`,
   phone: 'Phone',
   call: (phone: string) => `Call ${phone}`,

@@ -1,9 +1,15 @@
 import type { Table } from '@ngo/domain';
+import { donors } from './donors';
+import { form } from './form';
+import { households } from './households';
+import { members } from './members';
+import { requests } from './requests';
+import { trainings } from './trainings';
 
 /** Words for screens that show a record of any table. */
 export const records = {
-  yes: 'Yes',
-  no: 'No',
+  yes: members.yes,
+  no: members.no,
   empty: 'Empty',
   elsewhere: 'Not on this device',
   nouns: {
@@ -29,27 +35,27 @@ export const records = {
   } satisfies Record<Table, string>,
   /** Fields and choices that are not simply called by their own name. */
   words: {
-    head_name: 'Head of household',
-    lat: 'Latitude',
-    lng: 'Longitude',
-    gps_accuracy_m: 'Accuracy in metres',
-    age_approx: 'Approximate age',
-    relation: 'Relation to head',
-    id_number: 'ID number',
-    disability: 'Has a disability',
-    is_beneficiary: 'Beneficiary',
-    presence: 'Status',
+    head_name: households.head,
+    lat: form.location.latitude,
+    lng: form.location.longitude,
+    gps_accuracy_m: households.accuracyInMetres,
+    age_approx: members.approximateAge,
+    relation: members.relation,
+    id_number: members.idNumber,
+    disability: members.disability,
+    is_beneficiary: members.beneficiary,
+    presence: members.presence,
     presence_date: 'Status date',
-    email: 'E-mail',
+    email: donors.email,
+    lead_source: donors.source,
+    follow_up: donors.followUp,
+    in_kind: donors.contributions.inKind,
     from_status: 'Earlier status',
-    to_status: 'New status',
-    start: 'Start date',
-    end: 'End date',
-    in_kind: 'In-kind gift',
-    f: 'Female',
-    m: 'Male',
-    undisclosed: 'Not stated',
-    mid: 'Middle',
-    present: 'Lives here',
+    to_status: requests.update.status,
+    start: trainings.start,
+    end: trainings.end,
+    ...households.incomes,
+    ...members.genders,
+    ...members.presences,
   } as Record<string, string>,
 };

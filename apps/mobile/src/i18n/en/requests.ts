@@ -109,7 +109,6 @@ export const requests = {
     notes: 'Notes',
     request: 'Linked request',
     linked: 'Linked',
-    initiative: 'Initiative',
     remove: 'Delete record',
     deletion: {
       title: 'Delete this service record?',

@@ -1,9 +1,9 @@
-import { initiativeOptions } from '@ngo/offline';
-import { DateField, FormScreen, PickerField, TextField } from '@/components/form';
+import { DateField, FormScreen, TextField } from '@/components/form';
 import { DeleteButton } from '@/components/form/DeleteButton';
 import { useNow, useRecordForm, useSession } from '@/hooks';
 import { t } from '@/i18n';
 import { useHeader, useParams } from '@/navigation';
+import { InitiativeField } from '../initiatives/InitiativeField';
 
 const text = t.donors.contributions;
 
@@ -25,15 +25,7 @@ export function ContributionFormScreen() {
         optional
       />
       <DateField control={control} name="date" label={t.donors.date} />
-      <PickerField
-        control={control}
-        name="initiative_id"
-        label={t.initiatives.initiative}
-        table="initiatives"
-        query={initiativeOptions}
-        args={[]}
-        optional
-      />
+      <InitiativeField control={control} />
       <DeleteButton table="contributions" form={form} label={text.remove} {...text.deletion} />
     </FormScreen>
   );

@@ -1,9 +1,9 @@
-import { communityOptions } from '@ngo/offline';
 import { optionsOf } from '@/components';
-import { ChoiceField, FormScreen, LocationField, PickerField, TextField } from '@/components/form';
+import { ChoiceField, FormScreen, LocationField, TextField } from '@/components/form';
 import { useRecordForm } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation, useHeader, useParams } from '@/navigation';
+import { CommunityField } from '../communities/CommunityField';
 import { LikelyMatches } from '../duplicates/LikelyMatches';
 
 const text = t.households;
@@ -23,16 +23,7 @@ export function HouseholdFormScreen() {
   useHeader({ title: id ? text.edit : text.add });
   return (
     <FormScreen form={form}>
-      {!id && (
-        <PickerField
-          control={control}
-          name="community_id"
-          label={text.community}
-          table="communities"
-          query={communityOptions}
-          args={[]}
-        />
-      )}
+      {!id && <CommunityField control={control} />}
       <TextField control={control} name="head_name" kind="name" label={text.head} />
       <TextField control={control} name="address" label={text.address} optional />
       <TextField control={control} name="phone" kind="phone" label={text.phone} optional />

@@ -1,14 +1,15 @@
 import { fields } from '@ngo/domain';
-import { funderReport, initiativeOptions, type Reach } from '@ngo/offline';
+import { funderReport, type Reach } from '@ngo/offline';
 import { useState } from 'react';
 import { z } from 'zod';
 import { ActionRow, Card, EmptyState, optionsOf, PagedList, Screen } from '@/components';
-import { DateField, PickerField } from '@/components/form';
+import { DateField } from '@/components/form';
 import { useAppForm } from '@/components/form/useAppForm';
 import { formatDay } from '@/format';
 import { useAction, useLocalQuery, useNow, useSession } from '@/hooks';
 import { t } from '@/i18n';
 import { shareFile } from '@/platform/shareFile';
+import { InitiativeField } from './InitiativeField';
 import { reportFile } from './reportFile';
 
 const text = t.initiatives.report;
@@ -17,12 +18,15 @@ const schema = z
   .object({
     from: fields.date().schema,
     to: fields.date().schema,
-    initiativeId: z.string().nullable(),
+    initiative_id: z.string().nullable(),
   })
   .refine(({ from, to }) => from <= to, { path: ['to'], message: text.backwards });
 type Choice = z.output<typeof schema>;
 
-const filterOf = ({ initiativeId, ...period }: Choice) => ({ initiativeId, period });
+const filterOf = ({ initiative_id, ...period }: Choice) => ({
+  initiativeId: initiative_id,
+  period,
+});
 
 const linesOf = (reach: Reach) =>
   optionsOf<keyof Reach>(t.initiatives.reach).map(({ value, label }): [string, string] => [
@@ -36,7 +40,7 @@ export function ReportScreen() {
   const [choice, setChoice] = useState<Choice>({
     from: `${today.slice(0, 4)}-01-01`,
     to: today,
-    initiativeId: null,
+    initiative_id: null,
   });
   const { control, submit, submitWith } = useAppForm({
     schema,
@@ -55,16 +59,7 @@ export function ReportScreen() {
     <>
       <DateField control={control} name="from" label={text.from} />
       <DateField control={control} name="to" label={text.to} />
-      <PickerField
-        control={control}
-        name="initiativeId"
-        label={t.initiatives.initiative}
-        table="initiatives"
-        query={initiativeOptions}
-        args={[]}
-        noneLabel={text.allInitiatives}
-        optional
-      />
+      <InitiativeField control={control} noneLabel={text.allInitiatives} />
       <ActionRow
         actions={[
           { label: text.show, variant: 'primary', onPress: submit },

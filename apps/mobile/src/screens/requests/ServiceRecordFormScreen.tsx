@@ -1,10 +1,12 @@
-import { initiativeOptions, linkableRequestOptions, readServiceOrigin } from '@ngo/offline';
+import { linkableRequestOptions, readServiceOrigin } from '@ngo/offline';
 import { useWatch } from 'react-hook-form';
-import { Button, Loaded } from '@/components';
+import { Loaded } from '@/components';
 import { DateField, FormScreen, PickerField, TextField, type Typed } from '@/components/form';
-import { useDeleteRecord, useLocalQuery, useNow, useRecord, useRecordForm } from '@/hooks';
+import { DeleteButton } from '@/components/form/DeleteButton';
+import { useLocalQuery, useNow, useRecord, useRecordForm } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation, useHeader, useParams } from '@/navigation';
+import { InitiativeField } from '../initiatives/InitiativeField';
 import { ServiceFields } from './ServiceFields';
 import { useResolveOffer } from './useResolveOffer';
 
@@ -12,7 +14,6 @@ const text = t.requests.record;
 
 function ServiceRecordForm({ id, defaults }: { id?: string; defaults: Typed }) {
   const navigation = useAppNavigation();
-  const deleteRecord = useDeleteRecord();
   const offerToResolve = useResolveOffer();
   const form = useRecordForm({
     table: 'service_records',
@@ -32,12 +33,6 @@ function ServiceRecordForm({ id, defaults }: { id?: string; defaults: Typed }) {
 
   async function onSaved(): Promise<void> {
     if (!id && requestId) await offerToResolve(requestId);
-    navigation.goBack();
-  }
-
-  async function remove() {
-    if (!opened || !(await deleteRecord('service_records', opened, text.deletion))) return;
-    await form.discard();
     navigation.goBack();
   }
 
@@ -68,18 +63,8 @@ function ServiceRecordForm({ id, defaults }: { id?: string; defaults: Typed }) {
           }}
         />
       )}
-      <PickerField
-        control={control}
-        name="initiative_id"
-        label={text.initiative}
-        table="initiatives"
-        query={initiativeOptions}
-        args={[]}
-        optional
-      />
-      {opened && (
-        <Button variant="danger" icon="delete-outline" label={text.remove} onPress={remove} />
-      )}
+      <InitiativeField control={control} />
+      <DeleteButton table="service_records" form={form} label={text.remove} {...text.deletion} />
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { saveServiceType } from '@ngo/offline';
 import { FormScreen, SwitchField, TextField } from '@/components/form';
 import { useRecordForm } from '@/hooks';
 import { t } from '@/i18n';
@@ -7,7 +8,12 @@ const text = t.serviceTypes;
 
 export function ServiceTypeFormScreen() {
   const { id } = useParams('ServiceTypeForm');
-  const form = useRecordForm({ table: 'service_types', id, saved: text.saved });
+  const form = useRecordForm({
+    table: 'service_types',
+    id,
+    saved: text.saved,
+    save: saveServiceType,
+  });
   const { control } = form;
   useHeader({ title: id ? text.edit : text.add });
   return (

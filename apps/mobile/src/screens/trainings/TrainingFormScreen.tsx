@@ -1,8 +1,9 @@
-import { communityOptions, initiativeOptions } from '@ngo/offline';
-import { DateField, FormScreen, PickerField, TextField } from '@/components/form';
+import { DateField, FormScreen, TextField } from '@/components/form';
 import { useNow, useRecordForm } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation, useHeader, useParams } from '@/navigation';
+import { CommunityField } from '../communities/CommunityField';
+import { InitiativeField } from '../initiatives/InitiativeField';
 
 const text = t.trainings;
 
@@ -23,26 +24,8 @@ export function TrainingFormScreen() {
   return (
     <FormScreen form={form}>
       <TextField control={control} name="title" label={text.name} />
-      <PickerField
-        control={control}
-        name="initiative_id"
-        label={text.initiative}
-        table="initiatives"
-        query={initiativeOptions}
-        args={[]}
-        optional
-      />
-      {/* Its attendance is of this community's members, so a saved training stays where it is. */}
-      {!id && (
-        <PickerField
-          control={control}
-          name="community_id"
-          label={text.community}
-          table="communities"
-          query={communityOptions}
-          args={[]}
-        />
-      )}
+      <InitiativeField control={control} />
+      <CommunityField control={control} />
       <DateField control={control} name="start" label={text.start} />
       <DateField control={control} name="end" label={text.end} />
       <TextField
