@@ -47,3 +47,19 @@ test('a clock that jumps months ahead does not empty the journal that a restore 
   await syncAll(worker, admin);
   expect((await admin.rows('members')).map(({ name }) => name).sort()).toEqual(['After', 'Before']);
 });
+
+test('edits of one field that wait for a lost row go in their order, and nobody is asked', async () => {
+  const { world, admin, worker, home } = await startWorld();
+  const restore = await world.backUp();
+  const id = await worker.create('members', { household_id: home, name: 'Chandra' });
+  await syncAll(worker, admin);
+  for (const relation of ['Aunt', 'Sister']) {
+    await admin.edit('members', id, { relation });
+    await admin.sync();
+  }
+  await restore();
+
+  await syncAll(admin, worker, admin);
+  expect(await admin.queue()).toEqual([]);
+  expect(await admin.find('members', id)).toMatchObject({ version: 3, relation: 'Sister' });
+});

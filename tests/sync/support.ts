@@ -58,7 +58,8 @@ export class Phone extends DeviceStorage {
   create = (table, values) => this.workspace.change((editor) => editor.save(table, values));
   find = (table, id) => this.workspace.store.read((sql) => findRow(sql, table, id));
   rows = (table) => this.workspace.store.read((sql) => selectRows(sql, table));
-  queue = () => this.workspace.store.read(listQueuedChanges);
+  queue = (limit = 100) =>
+    this.workspace.store.read((sql) => listQueuedChanges(sql, { offset: 0, limit }));
   repair = (work) => this.workspace.repair(work);
   move = (id, update) => this.workspace.change((editor) => editor.addUpdate(id, update));
 

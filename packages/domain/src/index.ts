@@ -15,6 +15,7 @@ export * from './rules/conflicts';
 export * from './rules/deletion';
 export * from './rules/donorStage';
 export * from './rules/likeness';
+export * from './rules/links';
 export * from './rules/merge';
 export * from './rules/family';
 export * from './rules/moves';

@@ -25,7 +25,7 @@ export class Workspace {
     stored: StoredStatus,
     onSessionEnd: (reason: SessionEnd) => void,
   ) {
-    const repair = (work: (repairs: Repairs) => Promise<void>) =>
+    const repair = <T>(work: (repairs: Repairs) => Promise<T>) =>
       this.atDesk((desk) => work(new Repairs(desk)));
     this.syncer = new Syncer({ ports, store, api, repair }, stored, onSessionEnd);
     this.scheduler = new Scheduler(this.syncer, { ports, store, api });
@@ -50,7 +50,7 @@ export class Workspace {
     return this.thenSync(this.atDesk((desk) => work(new Editor(desk))));
   }
 
-  repair(work: (repairs: Repairs) => Promise<void>): Promise<void> {
+  repair<T>(work: (repairs: Repairs) => Promise<T>): Promise<T> {
     return this.thenSync(this.atDesk((desk) => work(new Repairs(desk))));
   }
 

@@ -3,7 +3,9 @@ import {
   Refusal,
   authorize,
   planChange,
+  type Actor,
   type ChangeContext,
+  type RecordSource,
   type Values,
   type Write,
 } from '@ngo/domain';
@@ -63,15 +65,21 @@ async function fold(sql: Sql, edit: Entry, [own, ...others]: Write[], layer: Lay
   return true;
 }
 
+/** The row that a change is to, if it is not a new one. */
+export async function requireTarget(source: RecordSource, change: NewChange, actor: Actor) {
+  const stored = await authorize(source, change, actor);
+  if (change.base && !stored) {
+    throw new Refusal('out_of_scope', 'This record is no longer on this device.');
+  }
+  return stored;
+}
+
 /** Checks a change by the server's rules, shows it, and queues it. Throws a `Refusal`. */
 export async function enqueue(desk: Desk, change: NewChange) {
   const { sql } = desk;
   const source = recordSource(sql);
   const madeAt = change.madeAt ?? desk.at;
-  const stored = await authorize(source, change, desk.actor);
-  if (change.base && !stored) {
-    throw new Refusal('out_of_scope', 'This record is no longer on this device.');
-  }
+  const stored = await requireTarget(source, change, desk.actor);
   const writes = await planChange(source, change, stored, { ...desk, at: madeAt });
 
   const op_id = desk.newId();

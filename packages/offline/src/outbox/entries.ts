@@ -1,4 +1,4 @@
-import type { Cell, Operation, Result, Table, Values } from '@ngo/domain';
+import type { Cell, Operation, Reason, Result, Table, Values } from '@ngo/domain';
 import type { Sql } from '../ports';
 import { IN_LIST, putObjects } from '../store/rows';
 import type { Reader } from '../store/store';
@@ -41,16 +41,36 @@ export interface Entry {
 type Stored = Record<string, Cell> & { payload: string; details: string };
 
 /** Entries in the order they were made. */
-export async function readEntries(sql: Reader, condition = 'true', params: Cell[] = []) {
+export async function readEntries(
+  sql: Reader,
+  condition = 'true',
+  params: Cell[] = [],
+  limit = -1,
+) {
   const rows = await sql.all<Stored>(
-    `select * from outbox where ${condition} order by position`,
-    params,
+    `select * from outbox where ${condition} order by position limit ?`,
+    [...params, limit],
   );
   return rows.map(
     ({ payload, details, ...columns }) =>
       ({ ...columns, payload: JSON.parse(payload), ...JSON.parse(details) }) as Entry,
   );
 }
+
+export async function findEntry(sql: Reader, opId: string): Promise<Entry | undefined> {
+  return (await readEntries(sql, 'op_id = ?', [opId]))[0];
+}
+
+export const entriesAfter = (sql: Reader, { position }: Pick<Entry, 'position'>, limit?: number) =>
+  readEntries(sql, 'position > ?', [position], limit);
+
+export const rejectedFor = (sql: Reader, reasons: Reason[], limit?: number) =>
+  readEntries(
+    sql,
+    `state = 'rejected' and details ->> '$.rejection.reason' ${IN_LIST}`,
+    [JSON.stringify(reasons)],
+    limit,
+  );
 
 export function writeEntries(sql: Sql, entries: Entry[]) {
   const rows = entries.map((entry) => {

@@ -6,6 +6,8 @@ import type { Reader } from '../store/store';
 import { shownRow, syncMarkOf, type Layer, type Overlay } from './overlays';
 import { rowKey, splitKey, type RowKey } from './rowKey';
 
+const ECHOES = 'select key from layers where awaits_echo = 1';
+
 const layerKey = ({ table, id }: Layer) => rowKey(table, id);
 
 function byTable(layers: Layer[]): [Table, Layer[]][] {
@@ -15,10 +17,14 @@ function byTable(layers: Layer[]): [Table, Layer[]][] {
   ]).filter(([, group]) => group.length > 0);
 }
 
-async function storedLayers(sql: Reader, keys?: RowKey[]): Promise<Layer[]> {
+async function storedLayers(
+  sql: Reader,
+  condition: string,
+  params: string[] = [],
+): Promise<Layer[]> {
   const rows = await sql.all<{ key: RowKey; server: string; overlays: string }>(
-    `select key, server, overlays from layers ${keys ? `where key ${IN_LIST}` : ''}`,
-    keys ? [JSON.stringify(keys)] : [],
+    `select key, server, overlays from layers where ${condition}`,
+    params,
   );
   return rows.map(({ key, server, overlays }) => {
     const [table, id] = splitKey(key);
@@ -73,13 +79,15 @@ export async function saveLayers(sql: Sql, layers: Iterable<Layer>) {
       server: JSON.stringify(layer.server),
       overlays: JSON.stringify(layer.overlays),
       sync_mark: syncMarkOf(layer),
+      awaits_echo: Number(layer.overlays.some(({ state }) => state === 'accepted')),
     }));
   await putObjects(sql, 'layers', rows);
 }
 
 /** A layer for each key, new and bare where a row has no local change. */
 export async function loadLayers(sql: Reader, keys: RowKey[]): Promise<Map<RowKey, Layer>> {
-  const layers = new Map((await storedLayers(sql, keys)).map((layer) => [layerKey(layer), layer]));
+  const stored = await storedLayers(sql, `key ${IN_LIST}`, [JSON.stringify(keys)]);
+  const layers = new Map(stored.map((layer) => [layerKey(layer), layer]));
   const bare = [...new Set(keys)]
     .filter((key) => !layers.has(key))
     .map(splitKey)
@@ -89,13 +97,26 @@ export async function loadLayers(sql: Reader, keys: RowKey[]): Promise<Map<RowKe
   return layers;
 }
 
-/** Lifts all local changes off the tables while `work` updates the server's rows beneath them. */
+async function hasLayers(sql: Reader, condition = 'true') {
+  return (await sql.all(`select 1 from layers where ${condition} limit 1`)).length > 0;
+}
+
+export const hasAcceptedOverlays = (sql: Reader) => hasLayers(sql, 'awaits_echo = 1');
+
+/**
+ * Lifts local changes off the tables while `work` updates the server's rows beneath them.
+ * `touched` lists the rows that it writes or drops. Without it, that may be any.
+ */
 export async function beneathOverlays(
   sql: Sql,
   work: () => Promise<void>,
-  { dropAccepted = false },
+  { dropAccepted, touched }: { dropAccepted: boolean; touched?: () => RowKey[] },
 ) {
-  const layers = await storedLayers(sql);
+  if (!(await hasLayers(sql))) return work();
+  const lifted = `key in (select value from json_each(?) ${dropAccepted ? `union ${ECHOES}` : ''})`;
+  const layers = await (touched
+    ? storedLayers(sql, lifted, [JSON.stringify(touched())])
+    : storedLayers(sql, 'true'));
   await fillTables(sql, layers, (layer) => layer.server);
   await work();
   await readServerRows(sql, layers);
@@ -103,11 +124,4 @@ export async function beneathOverlays(
     layer.overlays = layer.overlays.filter(({ state }) => !dropAccepted || state !== 'accepted');
   }
   await saveLayers(sql, layers);
-}
-
-export async function hasAcceptedOverlays(sql: Reader): Promise<boolean> {
-  const found = await sql.all(
-    `select 1 from layers, json_each(overlays) where value ->> 'state' = 'accepted' limit 1`,
-  );
-  return found.length > 0;
 }

@@ -46,36 +46,37 @@ export class Order {
   }
 }
 
-/** The entries after `root` that stand on what it offers, directly or through one another. */
+/** Of the entries after the first root, those that stand on a root, directly or through others. */
 function chainFrom(
   entries: Entry[],
-  root: Entry,
+  roots: Entry[],
   offers: (entry: Entry) => RowKey[],
   standsOn: (entry: Entry) => RowKey[],
 ): Entry[] {
-  const offered = new Set(offers(root));
+  const rootPositions = new Set(roots.map(({ position }) => position));
+  const offered = new Set(roots.slice(0, 1).flatMap(offers));
   return entries.filter((entry) => {
-    const follows =
-      entry.position > root.position && standsOn(entry).some((key) => offered.has(key));
-    if (follows) for (const key of offers(entry)) offered.add(key);
+    const isRoot = rootPositions.has(entry.position);
+    const follows = !isRoot && standsOn(entry).some((key) => offered.has(key));
+    if (isRoot || follows) for (const key of offers(entry)) offered.add(key);
     return follows;
   });
 }
 
-/** Later changes that must stay behind `root` when it goes to the end of the Outbox. */
-export const successorsOf = (entries: Entry[], root: Entry) =>
+/** Of the later changes, those that must stay behind `roots` when they go to the end of the Outbox. */
+export const successorsOf = (entries: Entry[], roots: Entry[]) =>
   chainFrom(
     entries,
-    root,
+    roots,
     (entry) => entry.touches,
     (entry) => [...entry.touches, ...entry.needs],
   );
 
-/** Later changes that have nothing to stand on without `root`. */
+/** Of the later changes, those that have nothing to stand on without `root`. */
 export const dependantsOf = (entries: Entry[], root: Entry) =>
   chainFrom(
     entries,
-    root,
+    [root],
     (entry) => (entry.base === null ? [keyOf(entry)] : []),
     (entry) => [keyOf(entry), ...entry.needs],
   );

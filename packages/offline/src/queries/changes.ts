@@ -1,8 +1,9 @@
 import { LINKS, type AnyRow, type Operation, type Table, type Values } from '@ngo/domain';
+import { findEntry } from '../outbox/entries';
 import { titleOf } from '../outbox/title';
 import { recordSource } from '../store/rows';
 import type { Reader } from '../store/store';
-import { listQueuedChanges } from './outbox';
+import { asQueuedChange } from './outbox';
 import { matches, selectRows, type Page } from './select';
 
 /** A record as a change would leave it. Of one that is not on this device, only the change. */
@@ -13,8 +14,9 @@ async function recordAfter(sql: Reader, { table, row_id, payload }: Operation): 
 
 /** Null once the change has been dealt with. */
 export async function findRejectedChange(sql: Reader, opId: string) {
-  const change = (await listQueuedChanges(sql)).find(({ op_id }) => op_id === opId);
-  return change?.state === 'rejected' ? { change, record: await recordAfter(sql, change) } : null;
+  const entry = await findEntry(sql, opId);
+  if (entry?.state !== 'rejected') return null;
+  return { change: asQueuedChange(entry), record: await recordAfter(sql, entry) };
 }
 
 export async function titleOfOperation(sql: Reader, operation: Operation) {

@@ -1,7 +1,8 @@
-import { readEntries, type Entry } from '../outbox/entries';
+import { entriesAfter, findEntry, readEntries, type Entry } from '../outbox/entries';
 import { Order, dependantsOf } from '../outbox/order';
 import { clashesOf } from '../outbox/versions';
 import type { Reader } from '../store/store';
+import type { Page } from './select';
 
 export interface QueuedChange extends Entry {
   /** The rejected or failing change that holds this one back. */
@@ -10,24 +11,46 @@ export interface QueuedChange extends Entry {
   clashes: string[][];
 }
 
-/** The whole Outbox in order, each change with what keeps it there. */
-export async function listQueuedChanges(sql: Reader): Promise<QueuedChange[]> {
+export function asQueuedChange(entry: Entry, waitsFor: Entry | null = null): QueuedChange {
+  const theirs = entry.state === 'rejected' && entry.rejection?.current;
+  return { ...entry, waitsFor, clashes: theirs ? clashesOf(entry, theirs) : [] };
+}
+
+/** By position, what holds back each waiting change up to `last`. Only what is before it can. */
+async function findHoldUps(sql: Reader, last: Entry) {
+  // Worded as the index of such entries is.
+  const firstInTrouble = `select min(position) from outbox where state = 'rejected' or tries > 0`;
+  const entries = await readEntries(sql, `position between (${firstInTrouble}) and ?`, [
+    last.position,
+  ]);
   const order = new Order();
   const causes = new Map<Entry | undefined, Entry>();
-  return (await readEntries(sql)).map((entry) => {
+  const holdUps = new Map<number, Entry | undefined>();
+  for (const entry of entries) {
     const isRejected = entry.state === 'rejected';
-    const waitsFor = (!isRejected && causes.get(order.blockerOf(entry))) || null;
+    const waitsFor = isRejected ? undefined : causes.get(order.blockerOf(entry));
     const cause = isRejected || entry.tries > 0 ? entry : waitsFor;
     if (cause) causes.set(entry, cause);
     order.pass(entry, { goesNow: !cause });
-    const theirs = isRejected && entry.rejection?.current;
-    return { ...entry, waitsFor, clashes: theirs ? clashesOf(entry, theirs) : [] };
-  });
+    holdUps.set(entry.position, waitsFor);
+  }
+  return holdUps;
+}
+
+/** The Outbox, rejected changes first, each change with what keeps it there. */
+export async function listQueuedChanges(sql: Reader, page: Page): Promise<QueuedChange[]> {
+  const onPage = `select position from outbox order by state != 'rejected', position limit ? offset ?`;
+  const entries = await readEntries(sql, `position in (${onPage})`, [page.limit, page.offset]);
+  const waiting = entries.filter(({ state }) => state !== 'rejected');
+  const last = waiting.at(-1);
+  const holdUps = last && (await findHoldUps(sql, last));
+  return [...entries.filter(({ state }) => state === 'rejected'), ...waiting].map((entry) =>
+    asQueuedChange(entry, holdUps?.get(entry.position)),
+  );
 }
 
 /** The other changes that discarding this one would remove. */
 export async function discardedWith(sql: Reader, opId: string): Promise<Entry[]> {
-  const all = await readEntries(sql);
-  const entry = all.find(({ op_id }) => op_id === opId);
-  return entry ? dependantsOf(all, entry) : [];
+  const entry = await findEntry(sql, opId);
+  return entry ? dependantsOf(await entriesAfter(sql, entry), entry) : [];
 }

@@ -2,8 +2,9 @@ import { Observable } from '../observable';
 import type { Sql } from '../ports';
 import { first } from './migrations/001-first';
 import { authSubject } from './migrations/002-auth-subject';
+import { largeOutbox } from './migrations/003-large-outbox';
 
-const MIGRATIONS = [first, authSubject];
+const MIGRATIONS = [first, authSubject, largeOutbox];
 
 export type Reader = Pick<Sql, 'all'>;
 

@@ -7,6 +7,7 @@ import {
   type Scope,
 } from '@ngo/domain';
 import { beneathOverlays } from '../outbox/layers';
+import { rowKey } from '../outbox/rowKey';
 import type { Sql } from '../ports';
 import { IN_LIST, dropRows, putSynced } from '../store/rows';
 import { writeSettings } from '../store/settings';
@@ -27,6 +28,12 @@ async function dropOutOfScope(sql: Sql, { community_ids }: Scope, refill: string
   }
 }
 
+const rowsTouchedBy = (page: PullReply) =>
+  TABLES.flatMap((table) => {
+    const arrived = (page.tables[table] && unpackColumns(page, table).id) ?? [];
+    return [...arrived, ...(page.departed?.[table] ?? [])].map((id) => rowKey(table, String(id)));
+  });
+
 export const bringsChanges = ({ scope, departed, ids }: PullReply) =>
   !!scope || !!departed || ids.length > 0;
 
@@ -40,6 +47,7 @@ export async function applyPage(sql: Sql, page: PullReply) {
       if (page.tables[table]) await putSynced(sql, table, unpackColumns(page, table));
     }
   };
+  const touched = scope ? undefined : () => rowsTouchedBy(page);
   // By the last page, all that the server accepted from this device has come back, or left its scope.
-  await beneathOverlays(sql, updateServerRows, { dropAccepted: !page.has_more });
+  await beneathOverlays(sql, updateServerRows, { dropAccepted: !page.has_more, touched });
 }

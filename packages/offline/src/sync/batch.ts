@@ -1,5 +1,11 @@
 import type { Operation } from '@ngo/domain';
-import { readEntries, toOperation, writeEntries, type Entry } from '../outbox/entries';
+import {
+  countEntries,
+  entriesAfter,
+  toOperation,
+  writeEntries,
+  type Entry,
+} from '../outbox/entries';
 import { loadLayers } from '../outbox/layers';
 import { Order } from '../outbox/order';
 import { keyOf } from '../outbox/rowKey';
@@ -8,6 +14,7 @@ import type { Sql } from '../ports';
 
 /** Far below the server's limit even if every character takes three bytes. */
 const MOST_CHARACTERS = 1_000_000;
+const LEAST_READ = 100;
 
 export interface Batch {
   entries: Entry[];
@@ -26,13 +33,21 @@ export function cutToSize(entries: Entry[], size: number): Entry[] {
   });
 }
 
-function unblocked(all: Entry[], isDue: (entry: Entry) => boolean): Entry[] {
+/** Reads no further into the Outbox than it takes to find `size` entries that may go. */
+async function unblocked(sql: Sql, size: number, isDue: (entry: Entry) => boolean) {
   const order = new Order();
-  return all.filter((entry) => {
-    const goesNow = isDue(entry) && !order.blockerOf(entry);
-    order.pass(entry, { goesNow });
-    return goesNow;
-  });
+  const found: Entry[] = [];
+  const stride = Math.max(size, LEAST_READ);
+  for (let last: { position: number } | undefined = { position: 0 }; last && found.length < size;) {
+    const entries: Entry[] = await entriesAfter(sql, last, stride);
+    for (const entry of entries) {
+      const goesNow = entry.state !== 'rejected' && isDue(entry) && !order.blockerOf(entry);
+      order.pass(entry, { goesNow });
+      if (goesNow) found.push(entry);
+    }
+    last = entries[stride - 1];
+  }
+  return found;
 }
 
 /** Picks the next operations that may go, parents first, and freezes them. */
@@ -41,9 +56,7 @@ export async function takeBatch(
   size: number,
   isDue: (entry: Entry) => boolean,
 ): Promise<Batch> {
-  const all = await readEntries(sql);
-  const sendable = (entry: Entry) => entry.state !== 'rejected' && isDue(entry);
-  const entries = cutToSize(unblocked(all, sendable), size);
+  const entries = cutToSize(await unblocked(sql, size, isDue), size);
   if (entries.length === 0) return { entries, ops: [], remaining: 0 };
 
   const layers = await loadLayers(sql, entries.map(keyOf));
@@ -54,5 +67,5 @@ export async function takeBatch(
     sql,
     entries.map((entry) => ({ ...entry, state: 'sending', sent: true })),
   );
-  return { entries, ops, remaining: all.filter(sendable).length };
+  return { entries, ops, remaining: (await countEntries(sql)).unsent };
 }

@@ -1,6 +1,6 @@
-import { Refusal, toTimestamp } from '@ngo/domain';
+import { toTimestamp, type Reason } from '@ngo/domain';
 import { hasCode, type CallError } from '../api/callError';
-import { countEntries, readEntries } from '../outbox/entries';
+import { countEntries, readEntries, rejectedFor } from '../outbox/entries';
 import { readSettings, writeSettings } from '../store/settings';
 import { handOver } from './handover';
 import type { Link } from './link';
@@ -15,18 +15,9 @@ export interface CycleOptions {
 
 /** Queues again what was rejected for want of a parent that has since arrived, or was merged. */
 async function retryOrphans(link: Link): Promise<boolean> {
-  const rejected = await link.store.read((sql) => readEntries(sql, `state = 'rejected'`));
-  let retried = false;
-  for (const { op_id, rejection } of rejected) {
-    if (rejection?.reason !== 'parent_missing' && rejection?.reason !== 'parent_deleted') continue;
-    try {
-      await link.repair((repairs) => repairs.retry(op_id));
-      retried = true;
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-    }
-  }
-  return retried;
+  const reasons: Reason[] = ['parent_missing', 'parent_deleted'];
+  const [orphan] = await link.store.read((sql) => rejectedFor(sql, reasons, 1));
+  return !!orphan && (await link.repair((repairs) => repairs.retryAll(reasons))) > 0;
 }
 
 async function pushAndPull(link: Link, options: CycleOptions) {
@@ -44,7 +35,7 @@ async function exchange(link: Link, options: CycleOptions): Promise<CallError | 
 
   await store.write(
     async (sql) => {
-      if ((await readEntries(sql, 'tries > 0')).length > 0) return;
+      if ((await readEntries(sql, 'tries > 0', [], 1)).length > 0) return;
       const { clock } = await readSettings(sql);
       await writeSettings(sql, { lastSyncAt: toTimestamp(trueTime(clock, ports.clock.now())) });
     },

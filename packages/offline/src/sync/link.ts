@@ -18,6 +18,6 @@ export interface Link {
   pushPace: Pace;
   pullPace: Pace;
   signal: AbortSignal;
-  repair(work: (repairs: Repairs) => Promise<void>): Promise<void>;
+  repair<T>(work: (repairs: Repairs) => Promise<T>): Promise<T>;
   report(activity: Activity): void;
 }

@@ -1,25 +1,29 @@
-import { listQueuedChanges, type QueuedChange } from '@ngo/offline';
+import { listQueuedChanges } from '@ngo/offline';
 import { EmptyState, PagedList, Screen } from '@/components';
-import { useLocalQuery } from '@/hooks';
+import { usePagedQuery, useSyncStatus } from '@/hooks';
 import { t } from '@/i18n';
 import { RejectedCard } from './RejectedCard';
 import { SyncSummary } from './SyncSummary';
 import { WaitingCard } from './WaitingCard';
 
-const isRejected = ({ state }: QueuedChange) => state === 'rejected';
-
 export function SyncStatusScreen() {
-  const { data, error, retry } = useLocalQuery(listQueuedChanges);
-  const items = data && [...data.filter(isRejected), ...data.filter((each) => !isRejected(each))];
+  const list = usePagedQuery(listQueuedChanges);
+  const { unsent, rejected } = useSyncStatus();
+  // Unlike other lists, this one is known to be empty before the first download has ended.
+  const items = unsent + rejected === 0 ? [] : list.items;
   return (
     <Screen scroll={false}>
       <PagedList
-        list={{ items, error, retry }}
+        list={{ ...list, items }}
         keyOf={({ op_id }) => op_id}
         header={<SyncSummary />}
         empty={<EmptyState icon="check-all" title={t.sync.allSent} message={t.sync.allSentHint} />}
         renderItem={(change) =>
-          isRejected(change) ? <RejectedCard change={change} /> : <WaitingCard change={change} />
+          change.state === 'rejected' ? (
+            <RejectedCard change={change} />
+          ) : (
+            <WaitingCard change={change} />
+          )
         }
       />
     </Screen>
