@@ -21,7 +21,13 @@ const restrictImports = (files, ...patterns) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'apps/mobile/{android,ios}', 'data', 'test-results']),
+  globalIgnores([
+    '**/dist',
+    '**/.{cache,expo}',
+    'apps/mobile/{android,ios}',
+    'data',
+    'test-results',
+  ]),
   { linterOptions: { reportUnusedDisableDirectives: 'error' } },
   {
     files: ['apps/mobile/**/*.{ts,tsx}'],
