@@ -2,11 +2,10 @@ import { TABLES, fromStored } from '@ngo/domain';
 import { isText, tracesOf, writesIn } from './record';
 import { visiblePart } from './scope';
 
-/** Promises 1, 2 and 3: the users' saves against the server's history. */
-export async function checkSaves({ office, record, phones }) {
-  const writes = writesIn(await office.rows('history'));
+/** Promises 2 and 3, on the server's history before each restore and at the end. */
+export function checkWrites({ record }, history) {
   const arrived = new Set();
-  for (const { trace, replaced } of writes) {
+  for (const { trace, replaced } of writesIn(history)) {
     if (isText(trace) && arrived.has(trace)) record.broke(2, `${trace} was written twice`);
     arrived.add(trace);
     if (!isText(replaced)) continue;
@@ -14,13 +13,22 @@ export async function checkSaves({ office, record, phones }) {
     if (seen.includes(replaced) || record.saves.get(replaced).phone === phone) continue;
     record.broke(3, `${phone.user.name}'s ${trace} replaced ${replaced} unseen`);
   }
+  record.choices.checkOverwrites(history);
+}
 
-  const waiting = new Set(phones.flatMap((phone) => phone.outbox().flatMap(tracesOf)));
+/** Promise 1: the users' saves against the server's history and the Outboxes. */
+export function checkSaves({ record, phones }, history) {
+  const waiting = phones.flatMap((phone) => phone.outbox());
+  const found = new Set([
+    ...writesIn(history).map(({ trace }) => trace),
+    ...waiting.flatMap(tracesOf),
+  ]);
   for (const [trace, { phone, discarded, typedOver, cleared }] of record.saves) {
-    if (arrived.has(trace) || waiting.has(trace) || discarded || typedOver) continue;
-    if (cleared && record.lostInRestore.has(trace)) continue;
+    const isIn = (traces) => record.namesOf(trace).some((name) => traces.has(name));
+    if (isIn(found) || discarded || typedOver || (cleared && isIn(record.lostInRestore))) continue;
     record.broke(1, `${phone.user.name}'s ${trace} is nowhere`);
   }
+  if (waiting.length === 0) record.choices.checkArrived(history);
 }
 
 /** Promise 4, once every Outbox is empty. */

@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@ngo/domain';
-import { User } from './userActions';
+import { checkWrites } from './checks';
+import { Repairer } from './userRepairs';
 
 const FATES = [
   [14, 'deliver'],
@@ -10,7 +11,8 @@ const FATES = [
   [1, 'kill server'],
 ];
 
-const byUser = (action) => (world, phone) => phone.workspace && new User(world, phone)[action]();
+const byUser = (action) => (world, phone) =>
+  phone.workspace && new Repairer(world, phone)[action]();
 
 const toWorker = (act) => (world, phone) =>
   phone !== world.phones[0] && act(world, `/users/${phone.user.id}`);
@@ -39,9 +41,12 @@ async function syncWell({ network }, phone) {
   return true;
 }
 
-async function restoreServer({ office, record, backups, random }) {
+async function restoreServer(world) {
+  const { office, record, backups, random } = world;
   const index = random.below(backups.length);
-  record.restored(await office.rows('history'));
+  const history = await office.rows('history');
+  checkWrites(world, history);
+  record.restored(history);
   await office.restore(backups[index]);
   return `to backup ${index}`;
 }
@@ -71,19 +76,26 @@ const changeStatus = toWorker(async ({ office, random }, user) => {
 
 const byId = (a, b) => a.id.localeCompare(b.id);
 
-async function mergeHouseholds({ office, random }) {
-  const live = (await office.rows('households')).filter((row) => !row.deleted).sort(byId);
+async function merge({ office, random, record }) {
+  const table = random.pick(['households', 'members']);
+  const live = (await office.rows(table)).filter((row) => !row.deleted).sort(byId);
   const [duplicate, survivor] = [random.pick(live), random.pick(live)];
   if (duplicate === survivor) return;
-  await office.asAdmin('POST', `/records/households/${duplicate.id}/merge`, { into: survivor.id });
-  return `${duplicate.id} into ${survivor.id}`;
+  await office.asAdmin('POST', `/records/${table}/${duplicate.id}/merge`, { into: survivor.id });
+  record.merges.push([duplicate.id, survivor.id]);
+  return `${table} ${duplicate.id} into ${survivor.id}`;
 }
 
-async function restoreHousehold({ office, random }) {
-  const deleted = (await office.rows('households')).filter((row) => row.deleted);
+async function undelete({ office, random }) {
+  const table = random.pick(['households', 'members', 'groups']);
+  const deleted = (await office.rows(table)).filter((row) => row.deleted);
   const row = random.pick(deleted.filter((row) => !row.merged_into).sort(byId));
-  if (row) await office.asAdmin('POST', `/records/households/${row.id}/restore`);
-  return row?.id;
+  const isOrphan = (await office.rows('households')).some(
+    (h) => h.id === row?.household_id && h.deleted,
+  );
+  if (!row || isOrphan) return;
+  await office.asAdmin('POST', `/records/${table}/${row.id}/restore`);
+  return `${table} ${row.id}`;
 }
 
 const CLOCK_ERRORS = [0, -3 * HOUR, 200 * DAY, 3_000 * DAY, -3_000 * DAY];
@@ -92,12 +104,12 @@ const CLOCK_ERRORS = [0, -3 * HOUR, 200 * DAY, 3_000 * DAY, -3_000 * DAY];
 export const EVENTS = Object.entries({
   create: [8, byUser('create')],
   'open form': [3, byUser('openForm')],
-  edit: [14, byUser('edit')],
+  edit: [18, byUser('edit')],
   move: [4, byUser('move')],
   delete: [3, byUser('remove')],
   status: [6, byUser('moveStatus')],
-  attendance: [4, byUser('takeAttendance')],
-  repair: [8, byUser('repair')],
+  tick: [6, byUser('tick')],
+  repair: [12, byUser('repair')],
   'start sync': [12, (_, phone) => phone.connect().then(() => true)],
   'sync well': [8, syncWell],
   network: [20, moveMessages],
@@ -110,8 +122,8 @@ export const EVENTS = Object.entries({
   assign: [3, assign],
   role: [1, changeRole],
   account: [1, changeStatus],
-  merge: [1, mergeHouseholds],
-  undelete: [1, restoreHousehold],
+  merge: [3, merge],
+  undelete: [2, undelete],
   'back up': [1, async ({ office, backups }) => backups.push(await office.backUp())],
   restore: [1, restoreServer],
 }).map(([name, [weight, happen]]) => [weight, { name, happen }]);

@@ -111,6 +111,8 @@ export class Office {
       this.communities.push(community_id);
       const household_id = await this.create('households', { community_id, head_name: name });
       await this.create('members', { household_id, name });
+      await this.create('members', { household_id, name: `${name} junior` });
+      await this.create('groups', { community_id, name });
       await this.create('service_requests', { household_id, service_type_id });
       const training = { community_id, title: name, start: date, end: date };
       await this.create('sessions', {

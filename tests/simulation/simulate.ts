@@ -1,11 +1,11 @@
 import { setImmediate as devicesRest } from 'node:timers/promises';
-import { checkBadge, checkConvergence, checkNothingStuck, checkSaves } from './checks';
+import { checkBadge, checkConvergence, checkNothingStuck, checkSaves, checkWrites } from './checks';
 import { EVENTS } from './events';
 import { Network } from './network';
 import { Phone } from './phone';
 import { Random } from './random';
 import { UserRecord } from './record';
-import { User } from './userActions';
+import { Repairer } from './userRepairs';
 
 const STEPS = 100;
 const MOST_ROUNDS = 8;
@@ -64,7 +64,7 @@ async function calm(world, log) {
     if (world.record.broken.length > 0) return;
     for (const phone of phones) {
       for (let left = phone.outbox().length; left > 0; left--) {
-        const detail = await new User(world, phone).repair(round > 0);
+        const detail = await new Repairer(world, phone).repair(round > 0);
         if (detail) log.push(`${phone.user.name}: finally ${detail}`);
       }
     }
@@ -87,7 +87,9 @@ export async function simulate(office, seed) {
     await syncAll(world, 2);
     await storm(world, log);
     await calm(world, log);
-    await checkSaves(world);
+    const history = await office.rows('history');
+    checkWrites(world, history);
+    checkSaves(world, history);
   } catch (error) {
     record.broken.push(error.stack);
   }

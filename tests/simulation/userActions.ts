@@ -1,32 +1,22 @@
 import { Refusal, nextStatuses } from '@ngo/domain';
-import { tracesOf } from './record';
+import { CHECKLISTS, CHOICES, PARENTS, TEXT_FIELDS } from './fields';
+import { tickOf } from './record';
 
-/** The fields of each table that users type in. */
-const TEXT_FIELDS = {
-  households: ['head_name', 'address', 'notes'],
-  members: ['name', 'relation'],
-  service_requests: ['description'],
-  service_records: ['notes'],
-};
-const EDITED = ['households', 'households', 'members', ...Object.keys(TEXT_FIELDS)];
-const PARENTS = {
-  households: ['community_id', 'communities'],
-  members: ['household_id', 'households'],
-};
+const EDITED = ['households', 'households', 'members', 'members', ...Object.keys(TEXT_FIELDS)];
 
 /** What one user does in the app. Each action gives a line for the log, if it found its rows. */
 export class User {
   constructor(
-    private readonly world,
-    private readonly phone,
+    protected readonly world,
+    protected readonly phone,
   ) {}
 
-  private any(table) {
+  protected any(table) {
     return this.world.random.pick(this.phone.rows(table).filter((row) => !row.deleted));
   }
 
   /** Whether the app said that it saved. */
-  private succeeds(saving) {
+  protected succeeds(saving) {
     return saving.then(
       () => true,
       (error) => {
@@ -36,12 +26,11 @@ export class User {
     );
   }
 
-  private async save(traceOf, seen, work) {
+  /** Saves, and once the app has said so, has `note` enter it in the record and name it. */
+  private async save(work, note) {
     let id;
     const saving = this.phone.workspace.change(async (editor) => (id = await work(editor)));
-    if (!(await this.succeeds(saving))) return 'refused';
-    this.world.record.saved(this.phone, traceOf(id), seen);
-    return `${traceOf(id)} in ${id}`;
+    return (await this.succeeds(saving)) ? `${note()} in ${id}` : 'refused';
   }
 
   async create() {
@@ -59,7 +48,7 @@ export class User {
       quantity: 1,
     };
     const work = (editor) => editor.save(table, input);
-    return `${table} ${await this.save(() => text, [], work)}`;
+    return `${table} ${await this.save(work, () => record.saved(this.phone, text))}`;
   }
 
   openForm(table = this.world.random.pick(EDITED)) {
@@ -73,31 +62,47 @@ export class User {
     return this.phone.forms.pop();
   }
 
-  async edit(form = this.takeForm(), changes = {}) {
+  private latest({ table, row }) {
+    return this.phone.rows(table).find(({ id }) => id === row.id);
+  }
+
+  /** Types a text, makes a choice, or both. */
+  async edit(form = this.takeForm(), given?) {
     if (!form) return;
+    const { random, record } = this.world;
     const { table, row } = form;
-    const field = this.world.random.pick(TEXT_FIELDS[table]);
-    const text = this.world.record.newText();
+    const chosen = given ?? (random.chance(50) && random.pick(random.pick(CHOICES[table] ?? [[]])));
+    const field = (!chosen || random.chance(50)) && random.pick(TEXT_FIELDS[table]);
+    const values = { ...chosen, ...(field && { [field]: record.newText() }) };
+    const latest = this.latest(form);
     // An old form may replace what the same person has typed since, but nobody else's text.
-    const latest = this.phone.rows(table).find(({ id }) => id === row.id)?.[field];
-    const isOwn = this.world.record.saves.get(latest)?.phone === this.phone;
-    const seen = isOwn ? [row[field], latest] : [row[field]];
-    const work = (editor) => editor.save(table, { ...changes, [field]: text }, row);
-    return `${table}.${field} over "${row[field]}" ${await this.save(() => text, seen, work)}`;
+    const isOwn = record.saves.get(latest?.[field])?.phone === this.phone;
+    const note = () => {
+      if (chosen) record.choices.chose(this.phone, row.id, chosen, row, latest);
+      if (field) record.saved(this.phone, values[field], [row[field], isOwn && latest[field]]);
+      return JSON.stringify(values);
+    };
+    const work = (editor) => editor.save(table, values, row);
+    return `${table} of version ${row.version} ${await this.save(work, note)}`;
   }
 
   async move() {
     const [table, [field, parents]] = this.world.random.pick(Object.entries(PARENTS));
     const [row, parent] = [this.any(table), this.any(parents)];
     if (!row || !parent) return;
-    return `to ${parent.id} ${await this.edit({ table, row }, { [field]: parent.id })}`;
+    return this.edit({ table, row }, { [field]: parent.id });
   }
 
   async remove(form = this.takeForm()) {
     if (!form) return;
     const { table, row } = form;
     const work = (editor) => editor.remove(table, row).then(() => row.id);
-    return `${table} ${await this.save((id) => `delete ${id}`, [], work)}`;
+    const { record } = this.world;
+    const note = () => {
+      record.choices.chose(this.phone, row.id, { deleted: true }, row);
+      return record.saved(this.phone, `delete ${row.id}`);
+    };
+    return `${table} ${await this.save(work, note)}`;
   }
 
   async moveStatus() {
@@ -106,41 +111,22 @@ export class User {
     const to = this.world.random.pick([request.status, ...nextStatuses(request.status)]);
     const note = this.world.record.newText();
     const work = (editor) => editor.addUpdate(request.id, { note, to });
-    return `${request.id} to ${to} ${await this.save(() => note, [], work)}`;
+    const saved = await this.save(work, () => this.world.record.saved(this.phone, note));
+    return `${request.id} to ${to} ${saved}`;
   }
 
-  async takeAttendance() {
-    const [session_id, member_id] = [this.any('sessions')?.id, this.any('members')?.id];
-    const row = this.phone
-      .rows('attendance')
-      .find((seat) => !seat.deleted && seat.member_id === member_id);
-    if (row) return this.remove({ table: 'attendance', row });
-    const work = (editor) => editor.save('attendance', { session_id, member_id });
-    return this.save((id) => `tick ${id}`, [], work);
-  }
-
-  /** Deals with a rejected change, as Sync Status offers. */
-  async repair(discards = this.world.random.chance(25)) {
+  /** Ticks a member at a session or in a group, or takes the tick away. */
+  async tick() {
     const { random, record } = this.world;
-    const before = this.phone.outbox();
-    const entry = random.pick(before.filter(({ state }) => state === 'rejected'));
-    if (!entry) return;
-    const { op_id, rejection, payload, base } = entry;
-    const way = discards ? 'discard' : rejection.current ? 'resolve' : 'retry';
-    const keepsMine = random.chance(60);
-    const mine = keepsMine ? ['deleted', ...Object.keys({ ...base, ...payload })] : [];
-    const repairing = this.phone.workspace.repair((repairs) => repairs[way](op_id, mine));
-    if (!(await this.succeeds(repairing))) return `${way} refused`;
-
-    if (way === 'resolve') record.shown(tracesOf(entry), rejection.current);
-    const left = new Set(this.phone.outbox().map(({ changeId }) => changeId));
-    if (discards) {
-      record.discarded(before.filter(({ changeId }) => !left.has(changeId)).flatMap(tracesOf));
-    } else if (way === 'resolve' && !keepsMine) {
-      const kept = this.phone.outbox().flatMap(tracesOf);
-      const gone = (trace) => !left.has(entry.changeId) || !kept.includes(trace);
-      record.discarded(tracesOf(entry).filter(gone));
-    }
-    return `${way} ${tracesOf(entry)} (${rejection.reason}), keeping ${mine.length} fields`;
+    const [table, [link, owners]] = random.pick(Object.entries(CHECKLISTS));
+    const owner = this.any(owners);
+    const locals = this.phone.rows('members').filter((m) => m.community_id === owner?.community_id);
+    const member = random.pick(locals.filter(({ deleted }) => !deleted));
+    if (!member) return;
+    const values = { [link]: owner.id, member_id: member.id };
+    const row = this.phone.rows(table).find(({ id }) => `tick ${id}` === tickOf(table, values));
+    if (row && !row.deleted) return this.remove({ table, row });
+    const work = (editor) => editor.save(table, values);
+    return `${table} ${await this.save(work, () => record.ticked(this.phone, table, values))}`;
   }
 }
