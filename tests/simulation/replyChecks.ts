@@ -1,14 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { unpackColumns } from '@ngo/domain';
+import { pulledRows } from '../../apps/server/test/support/pulledRows';
 import { visiblePart } from './scope';
-
-function pulledRows(page) {
-  return Object.keys(page.tables ?? {}).flatMap((table) => {
-    const columns = unpackColumns(page, table);
-    const rowAt = (at) => Object.entries(columns).map(([name, cells]) => [name, cells[at]]);
-    return columns.id.map((_, at) => [table, Object.fromEntries(rowAt(at))]);
-  });
-}
 
 /** Promises 2 and 5, on each reply as it leaves the server. */
 export async function checkReply({ office, record }, { phone, reply: { body } }) {
@@ -20,7 +12,7 @@ export async function checkReply({ office, record }, { phone, reply: { body } })
   }
 
   const rows = [
-    ...pulledRows(body ?? {}),
+    ...(body?.tables ? pulledRows(body) : []),
     ...results.flatMap(({ current }) => (current ? [['a push result', current]] : [])),
   ];
   if (rows.length === 0) return;

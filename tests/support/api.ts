@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { randomUUID } from 'node:crypto';
-import { pairId, unpackColumns } from '@ngo/domain';
+import { pairId } from '@ngo/domain';
+import { pulledRows } from '../../apps/server/test/support/pulledRows';
 
 export const SETUP_CODE = 'TEST-SETUP';
 export const PASSWORD = 'a long test password';
@@ -76,11 +77,7 @@ export class Account {
     let page = { cursor: '', has_more: true };
     while (page.has_more) {
       page = await this.call('GET', `/sync/pull?since=${encodeURIComponent(page.cursor)}`);
-      const columns = Object.entries(unpackColumns(page, table));
-      columns[0]?.[1].forEach((_, at) => {
-        const row = Object.fromEntries(columns.map(([name, cells]) => [name, cells[at]]));
-        rows.set(row.id, row);
-      });
+      for (const [from, row] of pulledRows(page)) if (from === table) rows.set(row.id, row);
     }
     return [...rows.values()].filter((row) => !row.deleted);
   }

@@ -42,6 +42,22 @@ test('pages bring each row in scope once, and then only what has changed', async
   ]);
 });
 
+test('numbers and text come back to the last digit and character', async () => {
+  const { admin, north } = await startOrganization();
+  const notes = ['["quoted", \\]', 'two\nlines\t😀', 'null', 'राम'];
+  const sent = Array.from({ length: 600 }, (_, n) => ({
+    head_name: `${n}`,
+    lat: 90 * Math.sin(n),
+    lng: Math.cos(n) / 10 ** (n % 20),
+    notes: notes[n % notes.length],
+  }));
+  await admin.push(
+    ...sent.map((values) => upsert('households', { community_id: north, ...values })),
+  );
+  const pulled = (await admin.pull()).households.sort((a, b) => a.head_name - b.head_name);
+  expect(pulled).toMatchObject(sent);
+});
+
 test('a page is compressed, never cached, and has the agreed shape', async () => {
   const { app, admin, north } = await startOrganization();
   await admin.push(...households(north, 50));

@@ -2,32 +2,32 @@ import {
   COLUMNS,
   COMMUNITY_COLUMN,
   ENTITIES,
-  packRows,
+  packTables,
   toTimestamp,
-  type Cell,
   type PullReply,
   type Table,
+  type Tables,
 } from '@ngo/domain';
 import type { Context } from '../context';
+import { selectColumns } from '../database/columns';
 import type { Database } from '../database/schema';
 import type { Caller } from '../http/caller';
 import { formatCursor } from './cursor';
 import { openRound } from './round';
 import { findStretch, type Stretch } from './stretch';
 
-async function readRows(db: Database, orgId: string, table: Table, stretch: Stretch) {
+function readColumns(db: Database, orgId: string, table: Table, stretch: Stretch) {
   const { from, to, communities } = stretch;
   const communityColumn = communities && COMMUNITY_COLUMN[table];
   const hidden = (communities && ENTITIES[table].privateColumns) ?? [];
-  const rows = await db
+  const rows = db
     .selectFrom(table)
-    .select(COLUMNS[table].filter((column) => !hidden.includes(column)))
     .where('org_id', '=', orgId)
     .$if(!!communityColumn, (query) => query.where(communityColumn ?? '', 'in', communities ?? []))
     .where('seq', '>', from)
-    .where('seq', '<=', to)
-    .execute();
-  return rows.map((row) => COLUMNS[table].map((column) => row[column] ?? null));
+    .where('seq', '<=', to);
+  const shown = COLUMNS[table].filter((column) => !hidden.includes(column));
+  return selectColumns(db, rows, shown);
 }
 
 /** One page of the rows that a device lacks. A row written meanwhile comes in the next round. */
@@ -38,8 +38,10 @@ export async function pull(
 ): Promise<PullReply> {
   const round = await openRound(db, caller, since, mark);
   const stretch = await findStretch(db, round, limit);
-  const rows: Partial<Record<Table, Cell[][]>> = {};
-  for (const table of stretch.tables) rows[table] = await readRows(db, round.orgId, table, stretch);
+  const tables: Tables = {};
+  for (const table of stretch.tables) {
+    tables[table] = await readColumns(db, round.orgId, table, stretch);
+  }
 
   const { done, horizon } = round.cursor;
   const at = stretch.to;
@@ -53,6 +55,6 @@ export async function pull(
     scope: round.scope,
     refill: round.refill,
     departed: stretch.departed,
-    ...packRows(rows),
+    ...packTables(tables),
   };
 }

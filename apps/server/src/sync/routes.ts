@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import { LIMITS, handoverBody, marksBody, pullQuery, pushBody, waitQuery } from '@ngo/domain';
 import { identify } from '../auth/signIns';
 import { ADMIN_ONLY, PUBLIC, type Routes } from '../http/access';
@@ -11,13 +12,15 @@ import { push } from './push';
 import { waitForChange } from './wait';
 
 const BATCH = { bodyLimit: LIMITS.pushBytes };
+// Short repeats among random digits are chance, and cost more as references than as they are.
+const PAGE = { compress: { zlibOptions: { level: 4, strategy: constants.Z_FILTERED } } };
 
 export const syncRoutes: Routes = (app, context) => {
   const { db } = context;
 
   app.post('/sync/push', BATCH, ({ caller, body }) => push(context, caller, read(pushBody, body)));
 
-  app.get('/sync/pull', async ({ caller, query }) => {
+  app.get('/sync/pull', PAGE, async ({ caller, query }) => {
     const asked = read(pullQuery, query);
     const page = await pull(context, caller, asked);
     if (!page.has_more) await recordSync(context, caller, asked);

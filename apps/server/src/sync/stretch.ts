@@ -1,4 +1,4 @@
-import type { PullReply, Table } from '@ngo/domain';
+import { TABLES, type PullReply, type Table } from '@ngo/domain';
 import type { Database } from '../database/schema';
 import type { Round } from './round';
 
@@ -8,7 +8,7 @@ export interface Stretch {
   to: number;
   /** Absent for an administrator, who gets them all. */
   communities?: string[];
-  tables: Table[];
+  tables: readonly Table[];
   departed?: PullReply['departed'];
 }
 
@@ -30,21 +30,24 @@ async function readDepartures(db: Database, round: Round, from: number, to: numb
   return departed;
 }
 
-/** Finds the next stretch with at most `limit` writes for this device, and the tables they are in. */
-export async function findStretch(db: Database, round: Round, limit: number): Promise<Stretch> {
-  const { done, horizon, at: from, role } = round.cursor;
-  // Below `done` the device lacks only what has entered its scope.
-  const backfills = from < done;
-  const end = backfills ? done : horizon;
-  const communities =
-    role === 'admin' ? undefined : [...round.fresh, ...(backfills ? [] : round.settled)];
-  const audiences = communities && [...communities, ...(backfills ? [] : ['organization'])];
-  if (from >= end || audiences?.length === 0) return { from, to: end, tables: [] };
+/** Up to this many writes, looking up their tables is cheaper than asking every table. */
+const FEW_WRITES = 500;
 
+/** Where the first `limit` writes for `audiences` end, and the tables that they are in. */
+async function scanHistory(
+  db: Database,
+  orgId: string,
+  { from, end, limit }: { from: number; end: number; limit: number },
+  audiences?: string[],
+): Promise<Pick<Stretch, 'to' | 'tables'>> {
+  // The counter has no gaps, so an administrator's stretch is as long as its number of writes.
+  if (!audiences && end - from > FEW_WRITES) {
+    return { to: Math.min(end, from + limit), tables: TABLES };
+  }
   const writes = db
     .selectFrom('history')
     .select(['seq', 'table_name'])
-    .where('org_id', '=', round.orgId)
+    .where('org_id', '=', orgId)
     .$if(!!audiences, (query) => query.where('audience', 'in', audiences ?? []))
     .where('seq', '>', from)
     .where('seq', '<=', end)
@@ -59,6 +62,21 @@ export async function findStretch(db: Database, round: Round, limit: number): Pr
 
   const isFull = perTable.reduce((sum, { count }) => sum + count, 0) === limit;
   const to = isFull ? Math.max(...perTable.map(({ last }) => last)) : end;
+  return { to, tables: perTable.map((entry) => entry.table_name) };
+}
+
+/** Finds the next stretch with at most `limit` writes for this device. */
+export async function findStretch(db: Database, round: Round, limit: number): Promise<Stretch> {
+  const { done, horizon, at: from, role } = round.cursor;
+  // Below `done` the device lacks only what has entered its scope.
+  const backfills = from < done;
+  const end = backfills ? done : horizon;
+  const communities =
+    role === 'admin' ? undefined : [...round.fresh, ...(backfills ? [] : round.settled)];
+  const audiences = communities && [...communities, ...(backfills ? [] : ['organization'])];
+  if (from >= end || audiences?.length === 0) return { from, to: end, tables: [] };
+
+  const { to, tables } = await scanHistory(db, round.orgId, { from, end, limit }, audiences);
   const departed = backfills ? undefined : await readDepartures(db, round, from, to);
-  return { from, to, communities, tables: perTable.map((entry) => entry.table_name), departed };
+  return { from, to, communities, tables, departed };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { TABLES, unpackColumns } from '@ngo/domain';
+import { TABLES } from '@ngo/domain';
 import { expect } from 'vitest';
+import { pulledRows } from './pulledRows';
 
 export const PASSWORD = 'correct horse battery';
 export const SETUP_CODE = 'first-code';
@@ -83,12 +84,7 @@ export class Client {
     const rows = Object.fromEntries(TABLES.map((table) => [table, []]));
     for (let pages = 1; ; pages++) {
       const page = await this.ok('GET', `/sync/pull?since=${cursor}&limit=${limit}`);
-      for (const table of TABLES) {
-        const columns = Object.entries(unpackColumns(page, table));
-        const rowAt = (_, at) =>
-          Object.fromEntries(columns.map(([name, cells]) => [name, cells[at]]));
-        rows[table].push(...(columns[0]?.[1].map(rowAt) ?? []));
-      }
+      for (const [table, row] of pulledRows(page)) rows[table].push(row);
       cursor = page.cursor;
       if (!page.has_more) return { ...rows, cursor, pages, mark: page.mark };
     }

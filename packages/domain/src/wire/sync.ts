@@ -4,9 +4,10 @@ import { TABLES } from '../entities/tables';
 import { LIMITS } from '../limits';
 import { REASONS } from '../rules/refusal';
 import { scopeReply } from './accounts';
+import type { PackedColumn } from './packing';
 
 /** Raised when app and server can no longer understand each other's sync calls. */
-export const PROTOCOL = 1;
+export const PROTOCOL = 2;
 export const PROTOCOL_HEADER = 'x-sync-protocol';
 
 const id = z.string().refine(isId, 'Expected a UUID.');
@@ -76,7 +77,7 @@ export const marksReply = z.object({ unknown: z.array(mark) });
 export const waitReply = z.object({ changed: z.boolean() });
 
 // The cells are not checked one by one: a page holds hundreds of thousands.
-const cells = z.custom<(string | number | null)[]>(Array.isArray);
+const column = z.custom<PackedColumn>((packed) => typeof packed === 'object');
 
 export const pullReply = z.object({
   cursor: z.string(),
@@ -91,8 +92,8 @@ export const pullReply = z.object({
   refill: z.array(z.string()).optional(),
   /** Rows that left a community. They go before this page's rows are stored. */
   departed: z.partialRecord(z.enum(TABLES), z.array(z.string())).optional(),
-  /** See `packRows`. */
-  ids: z.custom<string[]>(Array.isArray),
-  tables: z.partialRecord(z.enum(TABLES), z.record(z.string(), cells)),
+  /** See `packTables`. */
+  ids: z.string(),
+  tables: z.partialRecord(z.enum(TABLES), z.record(z.string(), column)),
 });
 export type PullReply = z.infer<typeof pullReply>;

@@ -20,8 +20,9 @@ export const IN_LIST = 'in (select value from json_each(?))';
 
 /** Inserts or replaces many rows in few calls, because on a phone the calls are the cost. */
 export async function putColumns(sql: Sql, table: string, columns: Columns) {
-  const names = Object.keys(columns);
-  const cells = Object.values(columns);
+  const filled = Object.entries(columns).filter(([, cells]) => cells.some((cell) => cell !== null));
+  const names = filled.map(([name]) => name);
+  const cells = filled.map(([, column]) => column);
   const count = cells[0]?.length ?? 0;
   const head = `insert or replace into "${table}" ("${names.join('","')}") values `;
   const slots = `(${names.map(() => '?').join()})`;

@@ -3,8 +3,10 @@ import type { Sql } from '../ports';
 import { first } from './migrations/001-first';
 import { authSubject } from './migrations/002-auth-subject';
 import { largeOutbox } from './migrations/003-large-outbox';
+import { shelvedIndexes } from './migrations/004-shelved-indexes';
+import { rebuildIndexes } from './shelvedIndexes';
 
-const MIGRATIONS = [first, authSubject, largeOutbox];
+const MIGRATIONS = [first, authSubject, largeOutbox, shelvedIndexes];
 
 export type Reader = Pick<Sql, 'all'>;
 
@@ -23,10 +25,12 @@ export class Store {
       await store.write(async () => {
         const [row] = await sql.all<{ user_version: number }>('pragma user_version');
         const applied = row?.user_version ?? 0;
-        if (applied === migrations.length) return;
         if (applied > migrations.length) {
           throw new Error('This data was saved by a newer version of the app. Update the app.');
         }
+        // The app may have died in the middle of a first download.
+        if (applied > MIGRATIONS.indexOf(shelvedIndexes)) await rebuildIndexes(sql);
+        if (applied === migrations.length) return;
         const statements = migrations.slice(applied).flat();
         await sql.exec([...statements, `pragma user_version = ${migrations.length}`].join(';\n'));
       });

@@ -2,9 +2,10 @@ import {
   COMMUNITY_COLUMN,
   ENTITIES,
   TABLES,
-  unpackColumns,
+  unpackTables,
   type PullReply,
   type Scope,
+  type Tables,
 } from '@ngo/domain';
 import { beneathOverlays } from '../outbox/layers';
 import { rowKey } from '../outbox/rowKey';
@@ -28,26 +29,28 @@ async function dropOutOfScope(sql: Sql, { community_ids }: Scope, refill: string
   }
 }
 
-const rowsTouchedBy = (page: PullReply) =>
-  TABLES.flatMap((table) => {
-    const arrived = (page.tables[table] && unpackColumns(page, table).id) ?? [];
-    return [...arrived, ...(page.departed?.[table] ?? [])].map((id) => rowKey(table, String(id)));
-  });
+const rowsTouchedBy = (tables: Tables, departed: PullReply['departed']) =>
+  TABLES.flatMap((table) =>
+    [...(tables[table]?.id ?? []), ...(departed?.[table] ?? [])].map((id) =>
+      rowKey(table, String(id)),
+    ),
+  );
 
-export const bringsChanges = ({ scope, departed, ids }: PullReply) =>
-  !!scope || !!departed || ids.length > 0;
+export const bringsChanges = ({ scope, departed, tables }: PullReply) =>
+  !!scope || !!departed || Object.keys(tables).length > 0;
 
 export async function applyPage(sql: Sql, page: PullReply) {
   const { scope, refill = [], departed } = page;
+  const tables = unpackTables(page);
   if (scope) await writeSettings(sql, { scope });
   const updateServerRows = async () => {
     if (scope?.user.role === 'field') await dropOutOfScope(sql, scope, refill);
     for (const table of TABLES) {
       await dropRows(sql, table, departed?.[table] ?? []);
-      if (page.tables[table]) await putSynced(sql, table, unpackColumns(page, table));
+      if (tables[table]) await putSynced(sql, table, tables[table]);
     }
   };
-  const touched = scope ? undefined : () => rowsTouchedBy(page);
+  const touched = scope ? undefined : () => rowsTouchedBy(tables, departed);
   // By the last page, all that the server accepted from this device has come back, or left its scope.
   await beneathOverlays(sql, updateServerRows, { dropAccepted: !page.has_more, touched });
 }

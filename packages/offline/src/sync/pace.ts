@@ -6,6 +6,8 @@ export const LONGEST_BACKOFF = 30 * MINUTE;
 export const backoff = (failures: number) =>
   Math.min(LONGEST_BACKOFF, 2 ** (failures - 1) * MINUTE);
 
+export const QUICK_CALL_MS = 3_000;
+
 /** How much to put in one call: more while calls are quick, less on a slow or failing link. */
 export class Pace {
   constructor(
@@ -15,7 +17,7 @@ export class Pace {
   ) {}
 
   took(ms: number) {
-    if (ms < 3_000) this.resize(this.size * 4);
+    if (ms < QUICK_CALL_MS) this.resize(this.size * 4);
     if (ms > 25_000) this.resize(this.size / 2);
   }
 

@@ -33,7 +33,7 @@ export class Syncer {
     this.link = {
       ...parts,
       pushPace: new Pace(250, 1, LIMITS.pushOperations),
-      pullPace: new Pace(2_500, 50, 10_000),
+      pullPace: new Pace(2_500, 50, LIMITS.pageRows),
       signal: this.stopping.signal,
       report: (activity) => void this.refresh({ activity }),
     };

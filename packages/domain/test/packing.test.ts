@@ -1,0 +1,33 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { packTables, unpackTables } from '../src';
+
+const id = fc.mixedCase(fc.uuid());
+
+test('any rows come out of a page as they went in', () => {
+  const members = fc.array(id, { minLength: 1, maxLength: 40 }).chain((known) =>
+    fc.array(
+      fc.record({
+        id,
+        household_id: fc.constantFrom(...known),
+        created_by: fc.constantFrom('server', known[0]),
+        merged_into: fc.option(id),
+        name: fc.string({ unit: 'grapheme' }),
+        age_approx: fc.option(fc.nat(3)),
+        relation: fc.constantFrom('1', 1, '', null),
+      }),
+      { minLength: 1, maxLength: 80, size: 'max' },
+    ),
+  );
+  fc.assert(
+    fc.property(members, (rows) => {
+      const column = (name) => rows.map((row) => row[name]);
+      const tables = {
+        members: Object.fromEntries(Object.keys(rows[0]).map((name) => [name, column(name)])),
+        attendance: { member_id: rows.map((row) => row.merged_into && row.id) },
+      };
+      expect(unpackTables(JSON.parse(JSON.stringify(packTables(tables))))).toEqual(tables);
+    }),
+    { seed: 1 },
+  );
+});

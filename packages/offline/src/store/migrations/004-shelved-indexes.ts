@@ -1,0 +1,3 @@
+export const shelvedIndexes = [
+  'create table shelved_indexes (name text primary key, sql text not null)',
+];

@@ -1,0 +1,21 @@
+import { TABLES } from '@ngo/domain';
+import type { Sql } from '../ports';
+
+// Sorting all rows into an index once is several times quicker than keeping it up row by row.
+
+/** Drops the synced tables' indexes, and keeps the SQL that builds them. */
+export async function shelveIndexes(sql: Sql) {
+  await sql.run(
+    `insert into shelved_indexes select name, sql from sqlite_master
+    where type = 'index' and sql is not null and tbl_name in (${TABLES.map(() => '?').join()})`,
+    [...TABLES],
+  );
+  const shelved = await sql.all<{ name: string }>('select name from shelved_indexes');
+  await sql.exec(shelved.map(({ name }) => `drop index if exists "${name}"`).join(';'));
+}
+
+export async function rebuildIndexes(sql: Sql) {
+  const shelved = await sql.all<{ sql: string }>('select sql from shelved_indexes');
+  if (shelved.length === 0) return;
+  await sql.exec([...shelved.map((index) => index.sql), 'delete from shelved_indexes'].join(';'));
+}
