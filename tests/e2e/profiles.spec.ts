@@ -153,6 +153,6 @@ test('an administrator edits a household and moves it to another community', asy
   await phone.tap('Move to another community');
   await phone.choose(/South Colony/);
   await phone.answer('Move');
-  await phone.see('3 Hill Lane, South Colony');
+  await phone.see('3 Hill Lane · South Colony');
   await expect.poll(() => admin.rows('members')).toMatchObject([{ community_id: south }]);
 });

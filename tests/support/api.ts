@@ -39,6 +39,13 @@ export class Account {
     return account;
   }
 
+  static async signIn(url, email, password) {
+    const { access_token } = await call(url, 'POST', '/auth/login', { email, password });
+    const { user } = await call(url, 'GET', '/me/scope', undefined, access_token);
+    const account = new Account(url, user.name, email, access_token);
+    return Object.assign(account, { id: user.id, password });
+  }
+
   call(method, path, body?) {
     return call(this.url, method, path, body, this.token);
   }

@@ -6,6 +6,8 @@ import { ServerProcess } from './server';
 const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile: true };
 
 interface Fixtures {
+  /** What the server runs: `serve`, or `demo` for the sample organization. */
+  command: string;
   /** A new server for each test, with no organization. */
   server: ServerProcess;
   /** The administrator of a new organization on that server. */
@@ -15,8 +17,9 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  server: async ({}, use) => {
-    const server = new ServerProcess();
+  command: ['serve', { option: true }],
+  server: async ({ command }, use) => {
+    const server = new ServerProcess(command);
     await server.start();
     await use(server);
     await server.dispose();

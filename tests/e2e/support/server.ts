@@ -15,11 +15,13 @@ export class ServerProcess {
   output = '';
   private child;
 
+  constructor(private command = 'serve') {}
+
   /** A later start keeps the data and the address. */
   async start() {
     const PORT = this.url ? new URL(this.url).port : '0';
     this.output = '';
-    this.child = spawn(process.execPath, ['--import', 'tsx', MAIN, 'serve'], {
+    this.child = spawn(process.execPath, ['--import', 'tsx', MAIN, this.command], {
       env: { PATH: process.env.PATH, PORT, DATA_DIR: this.dataDir, SETUP_CODE },
       stdio: ['ignore', 'pipe', 'inherit'],
     });

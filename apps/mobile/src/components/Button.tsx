@@ -50,7 +50,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.card,
   },
   label: { flexShrink: 1 },
-  primary: { backgroundColor: colors.primary },
+  primary: { backgroundColor: colors.action },
   tonal: { backgroundColor: colors.tint },
   danger: { backgroundColor: colors.tones.danger.fill },
   text: {},

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, shadow, space } from '@/theme';
-import { DetailLine, type Line } from './DetailLine';
+import { DetailLines, type Line } from './DetailLine';
 import { Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,13 +31,11 @@ export function Card({ title, subtitle, pill, lines = [], onPress, children }: P
         </Row>
       )}
       {Boolean(subtitle) && (
-        <Text variant="small" color="muted">
+        <Text variant="small" color="muted" style={Boolean(title) && styles.subtitle}>
           {subtitle}
         </Text>
       )}
-      {lines.map(([label, value]) => (
-        <DetailLine key={label} label={label} value={value} />
-      ))}
+      <DetailLines lines={lines} />
       {children}
     </Frame>
   );
@@ -52,4 +50,5 @@ const useStyles = makeStyles((colors) => ({
     boxShadow: shadow,
   },
   title: { flexGrow: 1, flexShrink: 1 },
+  subtitle: { marginTop: -space.xs },
 }));

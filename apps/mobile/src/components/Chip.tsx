@@ -27,7 +27,7 @@ export function Chip({ label, selected, onPress, role = 'checkbox' }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

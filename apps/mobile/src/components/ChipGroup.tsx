@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { space, useRoom } from '@/theme';
 import { Chip } from './Chip';
 
 export interface Option<Value> {
@@ -38,6 +38,8 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProp
 
 /** One line of chips and chip groups that scrolls sideways, for the top of a list. */
 export function FilterBar({ children }: { children: ReactNode }) {
+  // A mouse cannot scroll sideways.
+  if (useRoom().wide) return <View style={styles.group}>{children}</View>;
   return (
     <ScrollView
       horizontal

@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import { radius, space } from '@/theme';
 import { Button } from './Button';
 import { Row } from './layout';
-import { Text } from './Text';
+import { Pinned, Text } from './Text';
 
 export interface Question {
   title: string;
@@ -52,6 +52,8 @@ function ConfirmDialog({ title, message, confirmLabel, cancelLabel, danger, answ
           {title}
         </Text>
         <Text color="muted">{message}</Text>
+      </ScrollView>
+      <Pinned>
         <Row wrap style={styles.buttons}>
           {cancelLabel !== null && (
             <Button variant="text" label={cancelLabel ?? t.common.cancel} onPress={cancel} />
@@ -62,7 +64,7 @@ function ConfirmDialog({ title, message, confirmLabel, cancelLabel, danger, answ
             onPress={() => answer(true)}
           />
         </Row>
-      </ScrollView>
+      </Pinned>
     </Dialog>
   );
   // A browser needs the modal to trap the focus; iOS cannot open one while a sheet's is closing.
@@ -83,6 +85,6 @@ const styles = StyleSheet.create({
     maxHeight: '90%',
     borderRadius: radius.sheet,
   },
-  content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.lg },
-  buttons: { justifyContent: 'flex-end', marginTop: space.sm },
+  content: { gap: space.md, paddingHorizontal: space.xl },
+  buttons: { justifyContent: 'flex-end', padding: space.lg },
 });

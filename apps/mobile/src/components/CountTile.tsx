@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { t } from '@/i18n';
+import { useTextScale } from '@/platform/textScale';
 import { makeStyles, radius, shadow, space } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
@@ -17,7 +18,7 @@ interface Props {
 
 export function CountTile({ label, count, icon, onPress }: Props) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const Frame = onPress ? Touchable : View;
   const figure = count?.toLocaleString();
   return (
@@ -25,7 +26,7 @@ export function CountTile({ label, count, icon, onPress }: Props) {
       accessible
       role={onPress ? 'button' : 'group'}
       aria-label={`${label}: ${figure ?? t.common.loading}`}
-      style={[styles.tile, { flexBasis: 90 * fontScale }]}
+      style={[styles.tile, { flexBasis: 90 * textScale }]}
       {...(onPress && { onPress })}
     >
       {icon && <Icon name={icon} color="primary" />}
@@ -52,7 +53,8 @@ const useStyles = makeStyles((colors) => ({
   tile: {
     flexGrow: 1,
     gap: space.xs,
-    padding: space.md,
+    paddingHorizontal: 10,
+    paddingVertical: space.md,
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: shadow,

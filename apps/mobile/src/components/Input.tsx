@@ -1,6 +1,8 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { scaleText } from '@/platform/textScale';
 import { makeStyles, radius, space, touchTarget, typography, usePalette } from '@/theme';
+import { GrowthLimit } from './Text';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -14,6 +16,7 @@ export interface InputProps extends TextInputProps {
 export function Input({ invalid, round, leading, trailing, onBlur, ...props }: InputProps) {
   const styles = useInputStyles();
   const colors = usePalette();
+  const most = use(GrowthLimit);
   const [focused, setFocused] = useState(false);
   return (
     <View
@@ -28,13 +31,14 @@ export function Input({ invalid, round, leading, trailing, onBlur, ...props }: I
       <TextInput
         placeholderTextColor={colors.placeholder}
         aria-invalid={invalid}
+        maxFontSizeMultiplier={most}
         {...props}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.text, props.multiline && styles.multiline]}
+        style={[scaleText(typography.body, most), styles.text, props.multiline && styles.multiline]}
       />
       {trailing}
     </View>
@@ -57,7 +61,6 @@ export const useInputStyles = makeStyles((colors) => ({
     boxShadow: `0 0 0 1px ${colors.tones.danger.text}`,
   },
   text: {
-    ...typography.body,
     flex: 1,
     minWidth: 0,
     minHeight: touchTarget,

@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { column, space } from '@/theme';
 import { floatingButtonClearance } from './AddButton';
 import { ErrorState } from './EmptyState';
 import { Fill, Stack } from './layout';
+import { keyboardWhileScrolling } from './Screen';
 import { Skeleton } from './Skeleton';
+import { Pinned } from './Text';
 
 export interface Paged<Item> {
   /** Undefined until the first page has been read. */
@@ -39,7 +41,7 @@ export function PagedList<Item>(props: Props<Item>) {
     <Fill>
       {toolbar && (
         <Stack gap="xs" style={styles.toolbar}>
-          {toolbar}
+          <Pinned>{toolbar}</Pinned>
         </Stack>
       )}
       <FlashList
@@ -56,7 +58,7 @@ export function PagedList<Item>(props: Props<Item>) {
         onEndReachedThreshold={1}
         // Otherwise a row saved at the top would appear above the visible part.
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
+        {...keyboardWhileScrolling}
         contentContainerStyle={toolbar ? styles.underToolbar : styles.content}
       />
     </Fill>
@@ -64,9 +66,9 @@ export function PagedList<Item>(props: Props<Item>) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { padding: space.lg, paddingBottom: space.sm },
-  content: { padding: space.lg },
-  underToolbar: { padding: space.lg, paddingTop: space.sm },
+  toolbar: { ...column, padding: space.lg, paddingBottom: space.sm },
+  content: { ...column, padding: space.lg },
+  underToolbar: { ...column, padding: space.lg, paddingTop: space.sm },
   header: { paddingBottom: space.md },
   footer: { paddingTop: space.md, paddingBottom: floatingButtonClearance - space.xl },
   gap: { height: space.md },

@@ -30,7 +30,7 @@ export function PointsPlot({ frame }: { frame: MapFrame }) {
           </G>
         ))}
       </Svg>
-      <Text variant="caption" style={styles.scale}>
+      <Text variant="caption" maxFontSizeMultiplier={1.35} style={styles.scale}>
         {t.map.scale(Math.round(frame.span / 4))}
       </Text>
     </>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { makeStyles, space } from '@/theme';
+import { View } from 'react-native';
+import { column, makeStyles, space, useRoom } from '@/theme';
 import { Avatar } from './Avatar';
 import { Fill, Row } from './layout';
-import { Text } from './Text';
+import { Pinned, Text } from './Text';
 
 interface Props {
   name: string;
@@ -11,28 +12,37 @@ interface Props {
   children?: ReactNode;
 }
 
+const LONG_NAME = 24;
+
 /** The avatar sits beside the name, so that the tabs below keep their room on a small phone. */
 export function ProfileHeader({ name, subtitle, children }: Props) {
   const styles = useStyles();
+  const { wide, narrow, largeText } = useRoom();
+  const variant = wide || name.length <= LONG_NAME ? 'title' : 'cardTitle';
   return (
-    <Row gap="lg" style={styles.header}>
-      <Avatar name={name} size={64} />
-      <Fill style={styles.text}>
-        <Text role="heading" aria-level={2} variant="title" numberOfLines={3}>
-          {name}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="small" color="muted" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
-        {children && <Row wrap>{children}</Row>}
-      </Fill>
-    </Row>
+    <View style={styles.band}>
+      <Row gap="lg" style={styles.header}>
+        <Avatar name={name} size={narrow || largeText ? 48 : 64} />
+        <Fill style={styles.text}>
+          <Pinned>
+            <Text role="heading" aria-level={2} variant={variant} numberOfLines={3}>
+              {name}
+            </Text>
+            {Boolean(subtitle) && (
+              <Text variant="small" color="muted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            )}
+            {children && <Row wrap>{children}</Row>}
+          </Pinned>
+        </Fill>
+      </Row>
+    </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  header: { padding: space.lg, backgroundColor: colors.card },
+  band: { backgroundColor: colors.card },
+  header: { ...column, padding: space.lg, paddingBottom: space.md },
   text: { gap: space.xs },
 }));

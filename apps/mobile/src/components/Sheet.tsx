@@ -1,25 +1,35 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
-import { column, makeStyles, radius, space } from '@/theme';
+import { column, makeStyles, radius, space, useRoom } from '@/theme';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './layout';
-import { Text } from './Text';
+import { keyboardWhileScrolling } from './Screen';
+import { Pinned, Text } from './Text';
 
 interface Props {
   title: string;
   visible: boolean;
   onClose: () => void;
-  /** `menu` holds menu rows. `list` is tall and holds a `PagedList`. */
-  kind?: 'content' | 'menu' | 'list';
+  /** `list` is tall and holds a `PagedList`. */
+  kind?: 'content' | 'list';
   children: ReactNode;
 }
 
-/** A bottom sheet. On a phone it covers dialogs and toasts, so close it before showing one. */
+/** A bottom sheet, centred on a desktop. On a phone it covers dialogs and toasts, so close it before showing one. */
 export function Sheet({ title, visible, onClose, kind = 'content', children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { wide } = useRoom();
   if (!visible) return null;
   return (
     <Modal
@@ -30,26 +40,30 @@ export function Sheet({ title, visible, onClose, kind = 'content', children }: P
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[styles.outside, { minHeight: insets.top + space.xxl }]}
-        />
-        <View style={[styles.sheet, kind === 'list' && styles.tall]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, wide && styles.middle, { paddingTop: insets.top + space.xxl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, wide && styles.floating, kind === 'list' && styles.tall]}>
           <Row style={styles.header}>
             <Fill>
-              <Text role="heading" aria-level={2} variant="heading">
-                {title}
-              </Text>
+              <Pinned>
+                <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+                  {title}
+                </Text>
+              </Pinned>
             </Fill>
             <IconButton icon="close" color="muted" label={t.common.close} onPress={onClose} />
           </Row>
           {kind === 'list' ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[kind]}>
+            <ScrollView
+              {...keyboardWhileScrolling}
+              tabIndex={Platform.OS === 'web' ? 0 : undefined}
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}
@@ -61,17 +75,19 @@ export function Sheet({ title, visible, onClose, kind = 'content', children }: P
 }
 
 const useStyles = makeStyles((colors) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  outside: { flex: 1 },
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  middle: { justifyContent: 'center' },
   sheet: {
     ...column,
+    maxWidth: 560,
+    overflow: 'hidden',
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  tall: { flex: 6 },
+  floating: { marginBottom: space.xxl, borderRadius: radius.sheet },
+  tall: { flexGrow: 1, maxHeight: 680 },
   header: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
   content: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
-  menu: { paddingBottom: space.sm },
 }));

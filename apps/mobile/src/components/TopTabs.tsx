@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import { Platform } from 'react-native';
 import { TabView } from 'react-native-tab-view';
-import { makeStyles, space } from '@/theme';
 import { TabScene } from './TabScene';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TopTabBar } from './TopTabBar';
 
 export interface Tab {
   key: string;
@@ -15,7 +13,6 @@ export interface Tab {
 
 /** Swipeable tabs inside a screen. They are not routes, so Back leaves the screen. */
 export function TopTabs({ tabs, initial }: { tabs: Tab[]; initial?: string }) {
-  const styles = useStyles();
   const [current, setCurrent] = useState(initial);
   const index = Math.max(
     tabs.findIndex(({ key }) => key === current),
@@ -33,48 +30,7 @@ export function TopTabs({ tabs, initial }: { tabs: Tab[]; initial?: string }) {
           {tabs.find(({ key }) => key === route.key)?.content}
         </TabScene>
       )}
-      renderTabBar={({ jumpTo }) => (
-        <ScrollView
-          horizontal
-          role="tablist"
-          showsHorizontalScrollIndicator={false}
-          style={styles.bar}
-          contentContainerStyle={styles.barContent}
-        >
-          {tabs.map(({ key, title }, position) => (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-selected={position === index}
-              onPress={() => jumpTo(key)}
-              style={[styles.tab, position === index && styles.selected]}
-            >
-              <Text variant="label" color={position === index ? 'primary' : 'muted'} centered>
-                {title}
-              </Text>
-            </Touchable>
-          ))}
-        </ScrollView>
-      )}
+      renderTabBar={({ jumpTo }) => <TopTabBar tabs={tabs} index={index} onOpen={jumpTo} />}
     />
   );
 }
-
-const useStyles = makeStyles((colors) => ({
-  bar: {
-    flexGrow: 0,
-    flexShrink: 0,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  barContent: { flexGrow: 1 },
-  tab: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderBottomWidth: 3,
-    borderColor: colors.card,
-  },
-  selected: { borderColor: colors.primary },
-}));

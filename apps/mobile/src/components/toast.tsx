@@ -47,7 +47,8 @@ const config: ToastConfig = { message: (params) => <Message {...params} /> };
 
 /** Toasts lie over the header, where they hide no content, and let taps through to it. */
 export function ToastHost() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + space.xs} />;
+  // Until the first toast, the library would hold its own hidden one, wider than a small phone.
+  return <Toast type="message" config={config} topOffset={useSafeAreaInsets().top + space.xs} />;
 }
 
 const useStyles = makeStyles((colors) => ({

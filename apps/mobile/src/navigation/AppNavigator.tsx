@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, TabScene } from '@/components';
 import { useSession } from '@/hooks';
-import { navigationTheme, usePalette } from '@/theme';
+import { rememberScreens, screensBeforeReload } from '@/platform/reload';
+import { navigationTheme, usePalette, useRoom } from '@/theme';
 import { Header } from './Header';
 import { linkingFor } from './linking';
 import { navigationRef, openWaitingScreen } from './openScreen';
@@ -36,17 +38,27 @@ export function AppNavigator() {
   const colors = usePalette();
   const theme = useMemo(() => navigationTheme(colors), [colors]);
   const linking = useMemo(() => linkingFor(isAdmin), [isAdmin]);
+  const { wide } = useRoom();
+  const { bottom } = useSafeAreaInsets();
+  const [initialState] = useState(screensBeforeReload);
+  // The next person to sign in starts afresh.
+  useEffect(() => rememberScreens, []);
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      initialState={initialState}
+      onStateChange={rememberScreens}
       onReady={openWaitingScreen}
     >
       <Tabs.Navigator
         backBehavior="history"
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{
+          headerShown: false,
+          ...(wide && { tabBarPosition: 'left', sceneStyle: { paddingBottom: bottom } }),
+        }}
       >
         {tabsFor(isAdmin).map(({ name, root, icon, currentIcon }) => (
           <Tabs.Screen

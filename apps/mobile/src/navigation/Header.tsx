@@ -1,8 +1,8 @@
 import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Fill, IconButton, Row, Text } from '@/components';
+import { Fill, IconButton, Pinned, Row, Text } from '@/components';
 import { t } from '@/i18n';
-import { column, makeStyles, space } from '@/theme';
+import { column, headerHeight, makeStyles, space } from '@/theme';
 
 export function Header({ navigation, options, back }: NativeStackHeaderProps) {
   const styles = useStyles();
@@ -17,17 +17,12 @@ export function Header({ navigation, options, back }: NativeStackHeaderProps) {
             onPress={navigation.goBack}
           />
         )}
-        <Fill style={!back && styles.indent}>
-          <Text
-            role="heading"
-            aria-level={1}
-            variant="heading"
-            color="onBrand"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
-          >
-            {options.title}
-          </Text>
+        <Fill style={[styles.title, !back && styles.indent]}>
+          <Pinned>
+            <Text role="heading" aria-level={1} variant="heading" color="onBrand" numberOfLines={2}>
+              {options.title}
+            </Text>
+          </Pinned>
         </Fill>
         {options.headerRight?.({})}
       </Row>
@@ -37,6 +32,7 @@ export function Header({ navigation, options, back }: NativeStackHeaderProps) {
 
 const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.brand },
-  content: { ...column, minHeight: 56, paddingHorizontal: space.xs },
+  content: { ...column, minHeight: headerHeight, paddingHorizontal: space.xs },
+  title: { paddingRight: space.xs },
   indent: { paddingLeft: space.md },
 }));

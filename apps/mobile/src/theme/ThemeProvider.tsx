@@ -3,6 +3,7 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { paperTheme } from './libraryThemes';
 import { dark, light } from './palette';
+import { RoomProvider } from './room';
 import { PaletteContext } from './usePalette';
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
@@ -10,7 +11,9 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const theme = useMemo(() => paperTheme(colors), [colors]);
   return (
     <PaletteContext value={colors}>
-      <PaperProvider theme={theme}>{children}</PaperProvider>
+      <PaperProvider theme={theme}>
+        <RoomProvider>{children}</RoomProvider>
+      </PaperProvider>
     </PaletteContext>
   );
 }

@@ -4,6 +4,8 @@ export const light = {
   brand: brand.indigo,
   onBrand: brand.white,
   primary: brand.indigo,
+  /** The fill of a screen's main button. */
+  action: brand.indigo,
   onPrimary: brand.white,
   tint: '#EDEBF7',
   accent: brand.amber,
@@ -33,6 +35,7 @@ export const dark: Palette = {
   brand: '#170E6A',
   onBrand: brand.white,
   primary: '#C3BCF5',
+  action: '#C3BCF5',
   onPrimary: '#110B51',
   tint: '#2A2656',
   accent: '#FBBF24',
@@ -59,6 +62,8 @@ export const dark: Palette = {
 export const onIndigo: Palette = {
   ...dark,
   primary: brand.white,
+  // A white button would pass for one more field.
+  action: brand.amber,
   onPrimary: brand.indigo,
   tint: '#372C9C',
   page: brand.indigo,

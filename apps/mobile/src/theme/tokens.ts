@@ -3,11 +3,12 @@ import { Platform, type TextStyle, type ViewStyle } from 'react-native';
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { card: 12, sheet: 20, round: 999 } as const;
 export const touchTarget = 48;
+export const headerHeight = 56;
 export const shadow = '0 1px 3px rgba(17, 24, 39, 0.12)';
 export const raisedShadow = '0 4px 12px rgba(17, 24, 39, 0.28)';
 
 /** Fills a phone, and is a centred column on a desktop. */
-export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } satisfies ViewStyle;
+export const column = { width: '100%', maxWidth: 880, alignSelf: 'center' } satisfies ViewStyle;
 
 const family = (name: string) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
 

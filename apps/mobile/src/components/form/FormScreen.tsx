@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { t } from '@/i18n';
+import { useRoom } from '@/theme';
 import { Button } from '../Button';
-import { Stack } from '../layout';
+import { Row, Stack } from '../layout';
 import { Loaded, type Loadable } from '../Loaded';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
@@ -18,6 +20,7 @@ interface SubmitProps {
 /** The save button, with the reason when saving is blocked or has failed. */
 export function SubmitBar({ form, submitLabel = t.form.save, secondary }: SubmitProps) {
   const { submit, busy, blocked, failure } = form;
+  const { wide } = useRoom();
   return (
     <Stack gap="sm">
       {failure !== undefined && <Notice tone="danger" message={failure} />}
@@ -26,8 +29,19 @@ export function SubmitBar({ form, submitLabel = t.form.save, secondary }: Submit
           {t.form.fixErrors}
         </Text>
       )}
-      {secondary && <Button variant="tonal" {...secondary} disabled={blocked || busy} />}
-      <Button label={submitLabel} onPress={submit} disabled={blocked} busy={busy} />
+      {/* One line of buttons leaves the fields their room above the keyboard. */}
+      <Row style={styles.buttons}>
+        {secondary && (
+          <Button variant="tonal" {...secondary} disabled={blocked || busy} style={styles.button} />
+        )}
+        <Button
+          label={submitLabel}
+          onPress={submit}
+          disabled={blocked}
+          busy={busy}
+          style={[styles.button, wide ? styles.wide : styles.main]}
+        />
+      </Row>
     </Stack>
   );
 }
@@ -42,3 +56,10 @@ export function FormScreen({ children, ...submit }: Props) {
   const { opening } = submit.form;
   return opening ? <Loaded query={opening}>{() => screen}</Loaded> : screen;
 }
+
+const styles = StyleSheet.create({
+  buttons: { alignItems: 'stretch' },
+  button: { flexGrow: 1, flexShrink: 1 },
+  main: { flexShrink: 0 },
+  wide: { minWidth: 160 },
+});

@@ -4,6 +4,7 @@ import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { readPosition, type LocationFailure } from '@/platform/location';
+import { useRoom } from '@/theme';
 import { Button } from '../Button';
 import { Row, Stack } from '../layout';
 import { Notice } from '../Notice';
@@ -22,6 +23,7 @@ interface Props<Output> {
 export function LocationField<Output>(props: Props<Output>) {
   const { control, setValue, getValues } = props.form;
   const [reading, setReading] = useState<number | LocationFailure | 'busy' | null>(null);
+  const { largeText } = useRoom();
   const stored = useWatch({ control, name: 'gps_accuracy_m' });
   const metres = Math.ceil(Number(stored ?? reading));
 
@@ -42,7 +44,7 @@ export function LocationField<Output>(props: Props<Output>) {
   };
 
   const coordinate = (name: string, label: string) => (
-    <View style={styles.coordinate}>
+    <View style={[styles.coordinate, largeText && styles.whole]}>
       <TextField
         {...{ control, name, label }}
         kind="signed"
@@ -84,4 +86,5 @@ export function LocationField<Output>(props: Props<Output>) {
 const styles = StyleSheet.create({
   coordinates: { alignItems: 'flex-start' },
   coordinate: { flexGrow: 1, flexBasis: 130 },
+  whole: { flexBasis: '100%' },
 });

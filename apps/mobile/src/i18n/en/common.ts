@@ -1,5 +1,6 @@
 export const common = {
   appName: 'NGO Management',
+  sections: 'Sections',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

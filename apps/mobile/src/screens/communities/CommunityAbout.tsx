@@ -1,6 +1,6 @@
 import type { Row } from '@ngo/domain';
 import { readHouseholdPoints } from '@ngo/offline';
-import { DetailLine, Loaded, PointsMap, Stack, Text } from '@/components';
+import { DetailLines, Loaded, PointsMap, Stack, Text } from '@/components';
 import { useLocalQuery } from '@/hooks';
 import { t } from '@/i18n';
 
@@ -26,10 +26,14 @@ export function CommunityAbout({ community }: { community: Row<'communities'> })
           </>
         )}
       </Loaded>
-      <DetailLine label={text.type} value={text.types[type]} />
-      <DetailLine label={text.district} value={district} />
-      <DetailLine label={text.centre} value={lat !== null && `${lat}, ${lng}`} />
-      <DetailLine label={text.notes} value={notes} />
+      <DetailLines
+        lines={[
+          [text.type, text.types[type]],
+          [text.district, district],
+          [text.centre, lat !== null && `${lat}, ${lng}`],
+          [text.notes, notes],
+        ]}
+      />
     </Stack>
   );
 }

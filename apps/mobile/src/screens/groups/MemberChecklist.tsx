@@ -1,8 +1,10 @@
 import { listChecklist, tickedMembers, type Checklist, type ChecklistMember } from '@ngo/offline';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CheckRow, EmptyState, NoMatches, PagedList, SearchField } from '@/components';
 import { useLocalQuery, usePagedQuery } from '@/hooks';
 import { t } from '@/i18n';
+import { space } from '@/theme';
 
 const text = t.groups;
 
@@ -55,7 +57,7 @@ export function MemberChecklist({
       keyOf={({ id }) => id}
       toolbar={
         <>
-          {summary}
+          {summary && <View style={styles.summary}>{summary}</View>}
           <SearchField label={text.searchMembers} value={search} onChange={setSearch} />
         </>
       }
@@ -65,3 +67,5 @@ export function MemberChecklist({
     />
   );
 }
+
+const styles = StyleSheet.create({ summary: { paddingBottom: space.sm } });

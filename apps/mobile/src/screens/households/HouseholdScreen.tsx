@@ -24,7 +24,7 @@ export function HouseholdScreen() {
             <Screen scroll={false}>
               <ProfileHeader
                 name={household.head_name}
-                subtitle={[household.address, community?.name].filter(Boolean).join(', ')}
+                subtitle={[household.address, community?.name].filter(Boolean).join(' · ')}
               >
                 <UnsentMark row={household} />
               </ProfileHeader>

@@ -5,22 +5,25 @@ import { AddButton, Button, Card, EmptyState, MenuGroup, Row, Screen, Text } fro
 import { useNow } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
+import { space, useRoom } from '@/theme';
 import { MemberRow } from '../members/MemberRow';
 
 const text = t.households;
 
 function Summary({ members }: Pick<HouseholdProfile, 'members'>) {
   const summary = summarizeHousehold(members, useNow().today);
+  const { wide, largeText } = useRoom();
+  const width = wide ? '20%' : largeText ? '100%' : '33.3%';
   return (
     <Card>
-      <Row wrap>
+      <Row wrap style={styles.figures}>
         {(Object.keys(summary) as (keyof typeof summary)[]).map((kind) => (
           <View
             key={kind}
             accessible
             role="group"
             aria-label={`${text.summary[kind]}: ${summary[kind]}`}
-            style={styles.figure}
+            style={[{ width }, largeText && styles.inLine]}
           >
             <Text variant="cardTitle" color="primary">
               {summary[kind]}
@@ -66,4 +69,7 @@ export function MembersTab({ household, members }: HouseholdProfile) {
   );
 }
 
-const styles = StyleSheet.create({ figure: { minWidth: '30%' } });
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-start', columnGap: 0 },
+  inLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+});

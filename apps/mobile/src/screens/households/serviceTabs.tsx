@@ -72,7 +72,7 @@ function ServicesTab(owner: Owner) {
             subtitle={formatDay(record.date)}
             pill={<UnsentMark row={record} />}
             lines={[
-              [text.for, record.member ?? text.wholeFamily],
+              [text.for, !owner.memberId && (record.member ?? text.wholeFamily)],
               [text.quantity, `${record.quantity.toLocaleString()} ${record.unit}`],
               [text.notes, record.notes],
             ]}

@@ -54,7 +54,7 @@ function RequestDetail({ timeline }: { timeline: RequestTimeline }) {
   const closed = isFinal(request.status);
   const edit = () => push('RequestForm', { id });
   useHeader({
-    title: text.one,
+    title: request.service_name ?? text.one,
     actions: [{ icon: 'pencil-outline', label: text.edit, onPress: edit }],
   });
   const addUpdate = () => push('RequestUpdateForm', { requestId: id });
