@@ -54,7 +54,7 @@ export function FilterBar({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  group: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   barContent: { gap: space.sm, paddingHorizontal: space.lg },
 });
