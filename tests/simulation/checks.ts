@@ -49,6 +49,22 @@ export async function checkConvergence({ office, record, phones }) {
   }
 }
 
+/** Promise 5, once every Outbox is empty: no text lingers of a record that left the scope. */
+export async function checkNothingLingers({ office, record, phones }) {
+  const writes = writesIn(await office.rows('history'));
+  for (const phone of phones) {
+    const held = new Set(TABLES.flatMap((table) => phone.rows(table).map(({ id }) => id)));
+    // A merge brings a duplicate's texts to the survivor.
+    const rowsOf = (text) =>
+      writes.filter(({ trace }) => trace === text).flatMap(({ row }) => record.survivorsOf(row));
+    for (const text of new Set(phone.dump().match(/text-\d+/g))) {
+      const rows = rowsOf(text);
+      if (rows.length === 0 || rows.some((id) => held.has(id))) continue;
+      record.broke(5, `${text} is still on ${phone.user.name}'s phone`);
+    }
+  }
+}
+
 /** Promise 6, whenever a phone is at rest. */
 export function checkBadge({ record }, phone) {
   // No run lasts as long as a sign-in does.

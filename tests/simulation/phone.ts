@@ -41,6 +41,14 @@ export class Phone {
     }));
   }
 
+  /** All that its database holds, as text. */
+  dump() {
+    const tables = this.db.prepare(`select name from sqlite_schema where type = 'table'`).all();
+    return JSON.stringify(
+      tables.map(({ name }) => this.db.prepare(`select * from "${name}"`).all()),
+    );
+  }
+
   kill() {
     this.app.dead = true;
     if (this.db?.inTransaction) this.db.exec('rollback');

@@ -101,6 +101,6 @@ export function writesIn(history) {
     if (CHECKLISTS[table_name]) return [{ trace: `tick ${row_id}` }];
     return Object.values(fields)
       .filter(([, value]) => isText(value))
-      .map(([replaced, trace]) => ({ trace, replaced }));
+      .map(([replaced, trace]) => ({ trace, replaced, row: row_id }));
   });
 }

@@ -1,5 +1,12 @@
 import { setImmediate as devicesRest } from 'node:timers/promises';
-import { checkBadge, checkConvergence, checkNothingStuck, checkSaves, checkWrites } from './checks';
+import {
+  checkBadge,
+  checkConvergence,
+  checkNothingLingers,
+  checkNothingStuck,
+  checkSaves,
+  checkWrites,
+} from './checks';
 import { EVENTS } from './events';
 import { Network } from './network';
 import { Phone } from './phone';
@@ -72,6 +79,7 @@ async function calm(world, log) {
   }
   for (const phone of phones) checkNothingStuck(world, phone);
   await checkConvergence(world);
+  await checkNothingLingers(world);
 }
 
 /** One run. Gives what happened, how many saves were traced, and the promises that it broke. */

@@ -1,3 +1,4 @@
+import { HOUR } from '@ngo/domain';
 import { expect, test } from 'vitest';
 import { startWorld, syncAll } from './support';
 
@@ -51,4 +52,35 @@ test('the app refuses plain HTTP beyond loopback', async () => {
   expect(() => client.apiAt('http://ngo.example.org')).toThrow('https://');
   expect(client.apiAt(' NGO.example.org/setup?code=1 ').server).toBe('https://ngo.example.org');
   expect(client.apiAt('localhost:4000').server).toBe('http://localhost:4000');
+});
+
+test('a device whose pushes fail still gets news, and the administrator sees it fall behind', async () => {
+  const { world, admin, worker, workerId, home } = await startWorld();
+  const { lastSyncAt } = worker.status;
+  world.now += HOUR;
+  await worker.create('members', { household_id: home, name: 'Chandra' });
+  await admin.edit('households', home, { address: 'By the well' });
+  worker.network = (request, send) =>
+    request.url.includes('/push') ? Promise.reject({ code: 'ETIMEDOUT' }) : send(request);
+  await syncAll(admin, worker);
+
+  expect(worker.status).toMatchObject({ lastSyncAt, problem: { code: 'timeout' } });
+  expect(await worker.find('households', home)).toMatchObject({ address: 'By the well' });
+  expect((await admin.call('GET', '/devices')).devices).toContainEqual(
+    expect.objectContaining({ user_id: workerId, unsent: 1, last_sync_at: lastSyncAt }),
+  );
+});
+
+test('a dismissed change leaves the held list, and stays on its author’s device', async () => {
+  const { admin, worker, assign, home } = await startWorld();
+  for (const name of ['A', 'B']) await worker.create('members', { household_id: home, name });
+  await assign();
+  await worker.sync();
+  const held = async () => (await admin.call('GET', '/held-changes')).changes;
+  const [first, second] = await held();
+  await admin.call('POST', '/held-changes/dismiss', { change_ids: [first.change_id] });
+
+  await worker.sync();
+  expect(await held()).toEqual([second]);
+  expect(worker.status.rejected).toBe(2);
 });

@@ -63,3 +63,25 @@ test('edits of one field that wait for a lost row go in their order, and nobody 
   expect(await admin.queue()).toEqual([]);
   expect(await admin.find('members', id)).toMatchObject({ version: 3, relation: 'Sister' });
 });
+
+test('changes to a lost community cannot be read on the device, yet return after a restore', async () => {
+  const { world, admin, worker, assign, home } = await startWorld();
+  const restore = await world.backUp();
+  await worker.create('members', { household_id: home, name: 'Chandra' });
+  await worker.sync();
+  const [file] = worker.files.values();
+  const journal = () => file.prepare('select record, seal from journal').get();
+  expect(journal().record).toContain('Chandra');
+
+  await assign();
+  await worker.sync();
+  const { record, seal } = journal();
+  expect(record + Buffer.from(record, 'hex')).not.toContain('Chandra');
+  await expect(worker.call('POST', '/sync/unseal', JSON.parse(seal))).rejects.toMatchObject({
+    code: 'forbidden',
+  });
+
+  await restore();
+  await syncAll(worker, admin);
+  expect(await admin.rows('members')).toMatchObject([{ name: 'Chandra' }]);
+});

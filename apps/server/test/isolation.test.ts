@@ -9,7 +9,7 @@ import { clientOf, startOrganization, startServer } from './support/server';
 
 const PUBLIC = /^\w+ \/(health|auth\/\w+|sync\/(marks|handover))$/;
 const FOR_FIELD_WORKERS =
-  /^\w+ \/(me\/[\w-]+|records\/:table\/:id\/history|sync\/(push|pull|wait))$/;
+  /^\w+ \/(me\/[\w-]+|records\/:table\/:id\/history|sync\/(push|pull|wait|seal|unseal))$/;
 
 /** Read from the router, so that a new endpoint is guarded here without being listed. */
 function endpointsOf({ app }) {

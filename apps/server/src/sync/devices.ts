@@ -1,13 +1,19 @@
-import { MINUTE, toTimestamp } from '@ngo/domain';
+import { MINUTE, toTimestamp, type pullQuery } from '@ngo/domain';
+import type * as z from 'zod';
 import type { Context } from '../context';
 import type { Database } from '../database/schema';
 import type { Caller } from '../http/caller';
 
-/** Notes a finished sync. An unchanged report is written once a minute at most. */
+type Report = Pick<z.infer<typeof pullQuery>, 'device' | 'unsent' | 'rejected' | 'failing'>;
+
+/**
+ * Notes how a device stands at the end of a pull. Its last sync moves only if its changes are
+ * getting through. An unchanged report is written once a minute at most.
+ */
 export async function recordSync(
   { db, now }: Context,
   { orgId, user }: Caller,
-  { device: id = user.id, unsent, rejected }: { device?: string; unsent: number; rejected: number },
+  { device: id = user.id, unsent, rejected, failing }: Report,
 ) {
   const last = await db
     .selectFrom('devices')
@@ -15,10 +21,11 @@ export async function recordSync(
     .where('user_id', '=', user.id)
     .where('id', '=', id)
     .executeTakeFirst();
-  const isRecent = last && now() - Date.parse(last.last_sync_at) < MINUTE;
-  if (isRecent && last.unsent === unsent && last.rejected === rejected) return;
+  const keepsTime = last && (failing > 0 || now() - Date.parse(last.last_sync_at) < MINUTE);
+  if (keepsTime && last.unsent === unsent && last.rejected === rejected) return;
 
-  const report = { last_sync_at: toTimestamp(now()), unsent, rejected };
+  const last_sync_at = last && failing > 0 ? last.last_sync_at : toTimestamp(now());
+  const report = { last_sync_at, unsent, rejected };
   await db
     .insertInto('devices')
     .values({ org_id: orgId, user_id: user.id, id, ...report })

@@ -47,6 +47,17 @@ export async function releaseChanges(db: Database, { user }: Caller, applied: Op
     .execute();
 }
 
+/** Forgets changes that an administrator has seen to. Their authors' devices keep their copies. */
+export async function dismissChanges(db: Database, orgId: string, changeIds: string[]) {
+  if (changeIds.length === 0) return { dismissed: 0 };
+  const { numDeletedRows } = await db
+    .deleteFrom('held_changes')
+    .where('org_id', '=', orgId)
+    .where('change_id', 'in', changeIds)
+    .executeTakeFirstOrThrow();
+  return { dismissed: Number(numDeletedRows) };
+}
+
 /** Takes a deactivated user's unsent changes, and applies none of them. */
 export async function receiveHandover({ db, now }: Context, caller: Caller, given: unknown[]) {
   const ops = given.flatMap((raw) => operation.safeParse(raw).data ?? []);
@@ -57,7 +68,7 @@ export async function receiveHandover({ db, now }: Context, caller: Caller, give
 export async function listHeldChanges(db: Database, orgId: string): Promise<HeldChange[]> {
   const rows = await db
     .selectFrom('held_changes')
-    .select(['user_id', 'cause', 'held_at', 'operation'])
+    .select(['user_id', 'change_id', 'cause', 'held_at', 'operation'])
     .where('org_id', '=', orgId)
     .orderBy('held_at')
     .orderBy('position')

@@ -1,14 +1,25 @@
 import { constants } from 'node:zlib';
-import { LIMITS, handoverBody, marksBody, pullQuery, pushBody, waitQuery } from '@ngo/domain';
+import {
+  LIMITS,
+  dismissBody,
+  handoverBody,
+  marksBody,
+  pullQuery,
+  pushBody,
+  seal,
+  sealBody,
+  waitQuery,
+} from '@ngo/domain';
 import { identify } from '../auth/signIns';
 import { ADMIN_ONLY, PUBLIC, type Routes } from '../http/access';
 import { ApiError } from '../http/apiError';
 import { read } from '../http/input';
 import { listDevices, recordSync } from './devices';
-import { listHeldChanges, receiveHandover } from './held';
+import { dismissChanges, listHeldChanges, receiveHandover } from './held';
 import { unknownMarks } from './marks';
 import { pull } from './pull';
 import { push } from './push';
+import { breakSeal, issueSeal } from './seals';
 import { waitForChange } from './wait';
 
 const BATCH = { bodyLimit: LIMITS.pushBytes };
@@ -51,6 +62,11 @@ export const syncRoutes: Routes = (app, context) => {
     unknown: await unknownMarks(db, read(marksBody, body).marks),
   }));
 
+  app.post('/sync/seal', ({ caller, body }) =>
+    issueSeal(context, caller, read(sealBody, body).mark),
+  );
+  app.post('/sync/unseal', ({ caller, body }) => breakSeal(context, caller, read(seal, body)));
+
   app.post('/sync/handover', { ...PUBLIC, ...BATCH }, async ({ body }) => {
     const { refresh_token, ops } = read(handoverBody, body);
     const { account } = await identify(context, 'refresh', refresh_token);
@@ -66,4 +82,7 @@ export const syncRoutes: Routes = (app, context) => {
   app.get('/held-changes', ADMIN_ONLY, async ({ caller }) => ({
     changes: await listHeldChanges(db, caller.orgId),
   }));
+  app.post('/held-changes/dismiss', ADMIN_ONLY, ({ caller, body }) =>
+    dismissChanges(db, caller.orgId, read(dismissBody, body).change_ids),
+  );
 };

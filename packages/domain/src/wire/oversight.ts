@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { isId } from '../entities/fields';
+import { LIMITS } from '../limits';
 import { operation } from './sync';
 
 /** `GET /devices`: how each phone or browser stood when it last reached the server. */
@@ -16,6 +18,8 @@ export const devicesReply = z.object({
 
 export const heldChange = z.object({
   user_id: z.string(),
+  /** The change's first `op_id`. */
+  change_id: z.string(),
   cause: z.enum(['deactivated', 'out_of_scope']),
   held_at: z.string(),
   operation,
@@ -24,3 +28,10 @@ export type HeldChange = z.infer<typeof heldChange>;
 
 /** `GET /held-changes`: work that the server could not apply and keeps for an administrator. */
 export const heldChangesReply = z.object({ changes: z.array(heldChange) });
+
+/** `POST /held-changes/dismiss`: those that an administrator has seen to. */
+export const dismissBody = z.object({
+  change_ids: z
+    .array(z.string().refine(isId, 'Expected a UUID.'))
+    .max(LIMITS.pushOperations, 'Dismiss at most 1,000 changes at a time.'),
+});

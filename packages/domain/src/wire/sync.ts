@@ -48,6 +48,8 @@ export const pullQuery = z.object({
   device: id.optional(),
   unsent: count.default(0),
   rejected: count.default(0),
+  /** Changes that it has tried in vain to send. While there are any, it has not fully synced. */
+  failing: count.default(0),
 });
 export const waitQuery = z.object({
   since: z.string().max(200),
@@ -73,6 +75,13 @@ export const pushReply = z.object({ results: z.array(result), mark, server_time:
 export type PushReply = z.infer<typeof pushReply>;
 
 export const handoverReply = z.object({ held: z.int() });
+/** Names a key that the server gives out again only if it has lost the commit `mark`. */
+export const seal = z.object({ id, mark });
+export type Seal = z.infer<typeof seal>;
+export const sealBody = z.object({ mark });
+export const sealReply = z.object({ seal, key: z.string() });
+export const unsealReply = z.object({ key: z.string() });
+
 export const marksReply = z.object({ unknown: z.array(mark) });
 export const waitReply = z.object({ changed: z.boolean() });
 

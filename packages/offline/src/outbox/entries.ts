@@ -91,12 +91,13 @@ export async function deleteEntries(sql: Sql, entries: Entry[]) {
 }
 
 export async function countEntries(sql: Reader) {
-  const [counts] = await sql.all<{ unsent: number; rejected: number }>(
+  const [counts] = await sql.all<{ unsent: number; rejected: number; failing: number }>(
     `select count(*) filter (where state != 'rejected') as unsent,
-      count(*) filter (where state = 'rejected') as rejected
+      count(*) filter (where state = 'rejected') as rejected,
+      (select count(*) from outbox where tries > 0) as failing
     from outbox`,
   );
-  return counts ?? { unsent: 0, rejected: 0 };
+  return counts ?? { unsent: 0, rejected: 0, failing: 0 };
 }
 
 /** The state of an operation that has not been sent yet. */

@@ -18,6 +18,8 @@ export async function addToJournal(sql: Sql, records: JournalRecord[], mark: str
   await sql.run('delete from journal where acknowledged_at < ?', [now - KEPT_FOR]);
   const rows = records.map((record) => ({
     position: record.entry.position,
+    table: record.entry.table,
+    row_id: record.entry.row_id,
     mark,
     acknowledged_at: now,
     record: JSON.stringify(record),
@@ -35,7 +37,7 @@ export async function journalMarks(sql: Reader): Promise<string[]> {
 
 export async function takeFromJournal(sql: Sql, marks: string[]): Promise<JournalRecord[]> {
   const rows = await sql.all<{ record: string }>(
-    `delete from journal where mark ${IN_LIST} returning record`,
+    `delete from journal where mark ${IN_LIST} and seal is null returning record`,
     [JSON.stringify(marks)],
   );
   return rows.map((row) => JSON.parse(row.record) as JournalRecord);

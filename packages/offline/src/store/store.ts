@@ -5,8 +5,9 @@ import { authSubject } from './migrations/002-auth-subject';
 import { largeOutbox } from './migrations/003-large-outbox';
 import { shelvedIndexes } from './migrations/004-shelved-indexes';
 import { rebuildIndexes } from './shelvedIndexes';
+import { sealedJournal } from './migrations/005-sealed-journal';
 
-const MIGRATIONS = [first, authSubject, largeOutbox, shelvedIndexes];
+const MIGRATIONS = [first, authSubject, largeOutbox, shelvedIndexes, sealedJournal];
 
 export type Reader = Pick<Sql, 'all'>;
 

@@ -1,12 +1,13 @@
 import { toTimestamp, type Reason } from '@ngo/domain';
 import { hasCode, type CallError } from '../api/callError';
-import { countEntries, readEntries, rejectedFor } from '../outbox/entries';
+import { countEntries, rejectedFor } from '../outbox/entries';
 import { readSettings, writeSettings } from '../store/settings';
 import { handOver } from './handover';
 import type { Link } from './link';
 import { pull } from './pull';
-import { push } from './push';
+import { countsAsTry, push } from './push';
 import { startOver } from './restore';
+import { sealLostRecords } from './seals';
 import { trueTime } from './serverClock';
 
 export interface CycleOptions {
@@ -22,7 +23,14 @@ async function retryOrphans(link: Link): Promise<boolean> {
 
 async function pushAndPull(link: Link, options: CycleOptions) {
   const { unsent } = await link.store.read(countEntries);
-  const leftBehind = unsent > 0 ? await push(link, options) : undefined;
+  let leftBehind: CallError | undefined;
+  try {
+    if (unsent > 0) leftBehind = await push(link, options);
+  } catch (error) {
+    // A link that fails uploads may still carry a pull, which brings news and reports the trouble.
+    if (countsAsTry(link, error) && error.status !== 429) await pull(link).catch(() => {});
+    throw error;
+  }
   await pull(link);
   return leftBehind;
 }
@@ -32,10 +40,11 @@ async function exchange(link: Link, options: CycleOptions): Promise<CallError | 
   if ((await store.read(readSettings)).recovering) await pull(link);
   let leftBehind = await pushAndPull(link, options);
   if (await retryOrphans(link)) leftBehind = await pushAndPull(link, options);
+  await sealLostRecords(link);
 
   await store.write(
     async (sql) => {
-      if ((await readEntries(sql, 'tries > 0', [], 1)).length > 0) return;
+      if ((await countEntries(sql)).failing > 0) return;
       const { clock } = await readSettings(sql);
       await writeSettings(sql, { lastSyncAt: toTimestamp(trueTime(clock, ports.clock.now())) });
     },

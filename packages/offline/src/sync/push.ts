@@ -35,7 +35,7 @@ async function send({ store, api, ports, pushPace, signal }: Link, { entries, op
   }
 }
 
-const countsAsTry = (link: Link, error: unknown): error is CallError =>
+export const countsAsTry = (link: Link, error: unknown): error is CallError =>
   error instanceof CallError &&
   !endsSession(error) &&
   !hasCode(error, 'server_restored', 'app_outdated', 'server_outdated') &&

@@ -6,6 +6,7 @@ import { beneathOverlays, loadLayers, saveLayers } from '../outbox/layers';
 import { UNKNOWN_VERSION } from '../outbox/versions';
 import { writeSettings } from '../store/settings';
 import type { Link } from './link';
+import { fetchSealKeys, unsealRecords } from './seals';
 
 /** Those of a device's marks whose commits the server no longer has. */
 export async function lostMarks(api: Api, marks: string[], timeoutMs?: number) {
@@ -30,11 +31,14 @@ function withoutVersions(entry: Entry): Entry {
  * After the server was restored: forgets its rows, and puts the accepted changes that it lost back
  * in the Outbox. They keep their `op_id`, so any that it does have are not applied twice.
  */
-export async function startOver({ store, api }: Link) {
+export async function startOver(link: Link) {
+  const { store, api } = link;
   const marks = await store.read(journalMarks);
   const lost = await lostMarks(api.anonymous, marks);
+  const keys = await fetchSealKeys(link, lost);
 
   await store.write(async (sql) => {
+    await unsealRecords(sql, keys, lost);
     const dropAllRows = () => sql.exec(TABLES.map((table) => `delete from "${table}"`).join(';'));
     await beneathOverlays(sql, dropAllRows, { dropAccepted: true });
 

@@ -12,6 +12,8 @@ export interface StoredStatus {
   /** Pending, sending and failed changes: the badge. */
   unsent: number;
   rejected: number;
+  /** Of the unsent changes, those that have been tried in vain. */
+  failing: number;
   lastSyncAt: string | null;
   /** A download has run to its end, so an empty list is truly empty. */
   downloaded: boolean;
