@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { seedRequest } from './support/requests';
+import { openRequest, seedRequest } from './support/requests';
 
 test('a request is made for a member, assigned, edited and flagged', async ({
   admin,
@@ -93,4 +93,17 @@ test('the list puts urgent requests first, and filters and counts them', async (
   await phone.see('No requests match');
   await phone.page.goto(`/requests?maxAge=0&communityId=${community_id}`);
   await shows(jose);
+});
+
+test('a request that was entered by mistake is deleted offline', async ({ admin, openDevice }) => {
+  const { worker } = await seedRequest(admin);
+  const phone = await openDevice(worker);
+  await phone.setOffline(true);
+  await openRequest(phone);
+  await phone.tap('Edit request');
+  await phone.tap('Delete request');
+  await phone.answer('Delete');
+  await phone.see('No requests yet');
+  await phone.setOffline(false);
+  await expect.poll(() => admin.rows('service_requests')).toEqual([]);
 });

@@ -89,6 +89,7 @@ test.each([
   ['service_records', { quantity: 0 }, 'quantity'],
   ['contributions', { in_kind: ' ' }, 'amount'],
   ['trainings', { start: TODAY, end: '2026-03-09' }, 'end'],
+  ['interactions', { date: TODAY, follow_up: '2026-03-09' }, 'follow_up'],
   ['request_updates', { from_status: 'open', to_status: 'resolved' }, 'to_status'],
 ])('%s refuses %j', (table, input, field) => {
   expect(readValues(table, input, TODAY).problems).toHaveProperty(field);

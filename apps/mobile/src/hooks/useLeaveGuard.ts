@@ -11,6 +11,7 @@ export function useLeaveGuard(dirty: boolean, onDiscard?: () => unknown): () => 
   usePreventRemove(dirty, async ({ data }) => {
     if (!released.current) {
       if (!(await confirm({ ...t.form.discard, danger: true }))) return;
+      released.current = true;
       await onDiscard?.();
     }
     navigation.dispatch(data.action);

@@ -42,4 +42,9 @@ export const interactions = entity({
     note: f.note(),
     follow_up: f.optional(f.date()),
   },
+  together: [['date', 'follow_up']],
+  check: ({ date, follow_up }) => ({
+    follow_up:
+      !!date && !!follow_up && follow_up < date && 'A follow-up cannot be before its interaction.',
+  }),
 });

@@ -19,7 +19,7 @@ async function listsMembers(plan: Plan, table: Table, id: string): Promise<boole
 /** A checklist is of one community's members, so it cannot go to another with any of them ticked. */
 export async function checkMovable(plan: Plan, table: Table, id: string) {
   if (!(await listsMembers(plan, table, id))) return;
-  const message = 'Members of its present community are ticked in it. Untick them first.';
+  const message = 'It lists members of the community that it is in now. Untick them first.';
   throw new Refusal('invalid', message, ENTITIES[table].parent);
 }
 

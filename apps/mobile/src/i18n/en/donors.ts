@@ -40,6 +40,7 @@ export const donors = {
     empty: 'No contributions yet',
     emptyHint: 'The first one makes a lead an active donor.',
     amount: (currency: string) => `Amount (${currency})`,
+    amountHint: 'Leave it empty for a gift that is only in kind.',
     inKind: 'In-kind gift',
     inKindHint: 'Goods or services. They are not part of the total given.',
     remove: 'Delete contribution',

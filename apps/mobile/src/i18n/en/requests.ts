@@ -11,6 +11,13 @@ export const requests = {
   edit: 'Edit request',
   one: 'Request',
   saved: 'Request saved',
+  remove: 'Delete request',
+  deletion: {
+    title: 'Delete this request?',
+    message:
+      'Do this only if it was entered by mistake. Its timeline goes with it, and services delivered stay. An administrator can restore it.',
+    done: 'Request deleted',
+  },
   mine: 'My open requests',
   mineEmpty: 'Nothing is waiting for you.',
   seeAll: 'See all',
@@ -32,7 +39,7 @@ export const requests = {
   assignedToMe: 'Assigned to me',
   unassigned: 'Unassigned',
   overdue: 'Overdue',
-  age: 'Age',
+  age: 'Request age',
   days,
   ageRange: (min = 0, max?: number) =>
     max === undefined ? `${days(min)} or older` : `${min} to ${days(max)} old`,

@@ -12,7 +12,7 @@ export const settings = {
     name: 'Organization name',
     country: 'Country',
     currency: 'Currency',
-    currencyHint: 'Three letters, such as INR, KES or USD.',
+    currencyHint: 'Three letters, such as INR, KES or USD. Changing it converts no amounts.',
     timeZone: 'Time zone',
     timeZoneHint: 'It decides when a day and a month begin.',
     saved: 'Organization saved',

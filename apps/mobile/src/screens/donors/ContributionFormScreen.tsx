@@ -16,7 +16,13 @@ export function ContributionFormScreen() {
   useHeader({ title: id ? text.edit : text.add });
   return (
     <FormScreen form={form}>
-      <TextField control={control} name="amount" kind="decimal" label={text.amount(currency)} />
+      <TextField
+        control={control}
+        name="amount"
+        kind="decimal"
+        label={text.amount(currency)}
+        hint={text.amountHint}
+      />
       <TextField
         control={control}
         name="in_kind"

@@ -1,7 +1,8 @@
+import { findDonor } from '@ngo/offline';
 import { optionsOf } from '@/components';
 import { ChoiceField, FormScreen, TextField } from '@/components/form';
 import { DeleteButton } from '@/components/form/DeleteButton';
-import { useRecordForm } from '@/hooks';
+import { useLocalQuery, useNow, useRecordForm } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation, useHeader, useParams } from '@/navigation';
 
@@ -17,6 +18,7 @@ export function DonorFormScreen() {
     onSaved: (savedId) => (id ? navigation.goBack() : navigation.replace('Donor', { id: savedId })),
   });
   const { control } = form;
+  const hasGiven = useLocalQuery(findDonor, id ?? '', useNow().today).data?.last_gift;
   useHeader({ title: id ? text.edit : text.add });
   return (
     <FormScreen form={form}>
@@ -29,13 +31,15 @@ export function DonorFormScreen() {
       />
       <TextField control={control} name="phone" kind="phone" label={text.phone} optional />
       <TextField control={control} name="email" kind="email" label={text.email} optional />
-      <ChoiceField
-        control={control}
-        name="stage"
-        label={text.stage}
-        hint={text.stageHint}
-        options={optionsOf(text.stages)}
-      />
+      {!hasGiven && (
+        <ChoiceField
+          control={control}
+          name="stage"
+          label={text.stage}
+          hint={text.stageHint}
+          options={optionsOf(text.stages)}
+        />
+      )}
       <TextField control={control} name="lead_source" label={text.source} optional />
       <DeleteButton
         table="donors"

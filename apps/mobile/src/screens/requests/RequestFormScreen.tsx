@@ -15,6 +15,7 @@ import {
   TextField,
   type Typed,
 } from '@/components/form';
+import { DeleteButton } from '@/components/form/DeleteButton';
 import { useLocalQuery, useRecordForm, useSession } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation, useHeader, useParams } from '@/navigation';
@@ -89,6 +90,13 @@ function RequestForm({ id, defaults }: { id?: string; defaults: Typed }) {
           noneLabel={text.unassigned}
         />
       )}
+      <DeleteButton
+        table="service_requests"
+        form={form}
+        label={text.remove}
+        {...text.deletion}
+        onDeleted={() => navigation.pop(2)}
+      />
     </FormScreen>
   );
 }

@@ -1,12 +1,14 @@
 import type { Row } from '@ngo/domain';
 import { readAttendance, setTicked } from '@ngo/offline';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { AddButton, CheckRow, Loaded, Screen, Stack, Text, toast } from '@/components';
 import { describeError } from '@/describeError';
 import { formatDay } from '@/format';
 import { useDeleteRecord, useLocalQuery, useRecord, useRecordHeader, useSession } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation, useParams } from '@/navigation';
+import { space } from '@/theme';
 import { MemberChecklist } from '../groups/MemberChecklist';
 import { GuestSheet } from './GuestSheet';
 
@@ -60,7 +62,7 @@ export function AttendanceScreen() {
             checklist={checklist}
             onTick={tick}
             summary={
-              <Stack gap="xs">
+              <Stack gap="xs" style={{ marginBottom: space.sm }}>
                 <Text variant="strong" numberOfLines={2}>
                   {[formatDay(session.date), session.topic].filter(Boolean).join(' · ')}
                 </Text>
@@ -69,9 +71,13 @@ export function AttendanceScreen() {
                 </Text>
               </Stack>
             }
-            header={present?.guests.map((guest) => (
-              <Guest key={guest.id} guest={guest} />
-            ))}
+            header={
+              <View>
+                {present?.guests.map((guest) => (
+                  <Guest key={guest.id} guest={guest} />
+                ))}
+              </View>
+            }
           />
           {addingGuest && <GuestSheet sessionId={id} onClose={() => setAddingGuest(false)} />}
         </Screen>
