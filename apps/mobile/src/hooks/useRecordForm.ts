@@ -18,7 +18,9 @@ interface Options<T extends Table> {
   saved: string;
   /** Takes the place of the plain save, in the same transaction. Gives the row's id. */
   save?: (editor: Editor, values: FieldValues<T>, opened: Row<T> | undefined) => Promise<string>;
-  /** Leaves the form. By default it goes back. */
+  /** The screen that a new record opens on. */
+  opens?: 'Donor' | 'Group' | 'Household' | 'Request' | 'Training';
+  /** Leaves the form another way. By default it goes back. */
   onSaved?: (id: string) => unknown;
 }
 
@@ -35,7 +37,7 @@ const differs = (values: Typed, first: Typed) =>
 
 /** The form of any record. Pass it to `FormScreen`. */
 export function useRecordForm<T extends Table>(options: Options<T>) {
-  const { table, id, defaults, save, onSaved } = options;
+  const { table, id, defaults, save, opens, onSaved } = options;
   const { workspace } = useSession();
   const navigation = useAppNavigation();
   const key = useDraftKey();
@@ -66,7 +68,8 @@ export function useRecordForm<T extends Table>(options: Options<T>) {
     onSubmit: (values): Promise<void> =>
       store(values, (savedId) => {
         release();
-        return onSaved ? onSaved(savedId) : navigation.goBack();
+        if (onSaved) return onSaved(savedId);
+        return opens && !id ? navigation.replace(opens, { id: savedId }) : navigation.goBack();
       }),
   });
 

@@ -2,7 +2,7 @@ import { entity } from './entity';
 import * as f from './fields';
 import { checkPoint, point } from './location';
 
-export const COMMUNITY_TYPES = ['village', 'colony', 'ward'] as const;
+const COMMUNITY_TYPES = ['village', 'colony', 'ward'] as const;
 
 export const communityOwner = () => f.owner('communities', 'Choose a community.');
 

@@ -1,9 +1,9 @@
 import { entity } from './entity';
 import * as f from './fields';
 
-export const DONOR_KINDS = ['individual', 'organization'] as const;
-export const DONOR_STAGES = ['lead', 'active', 'lapsed'] as const;
-export const CHANNELS = ['call', 'visit', 'message', 'event'] as const;
+const DONOR_KINDS = ['individual', 'organization'] as const;
+const DONOR_STAGES = ['lead', 'active', 'lapsed'] as const;
+const CHANNELS = ['call', 'visit', 'message', 'event'] as const;
 
 const adminsOnly = { derived: {}, audience: 'admins', writer: 'admin' } as const;
 

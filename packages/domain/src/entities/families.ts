@@ -3,9 +3,9 @@ import { entity, unset } from './entity';
 import * as f from './fields';
 import { checkPoint, point } from './location';
 
-export const INCOME_BANDS = ['low', 'mid', 'high', 'unknown'] as const;
-export const GENDERS = ['f', 'm', 'other', 'undisclosed'] as const;
-export const PRESENCES = ['present', 'left', 'deceased'] as const;
+const INCOME_BANDS = ['low', 'mid', 'high', 'unknown'] as const;
+const GENDERS = ['f', 'm', 'other', 'undisclosed'] as const;
+const PRESENCES = ['present', 'left', 'deceased'] as const;
 
 export const householdOwner = () => f.owner('households', 'Choose a household.');
 

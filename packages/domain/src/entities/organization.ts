@@ -3,7 +3,7 @@ import { entity, unset } from './entity';
 import * as f from './fields';
 
 export const ROLES = ['admin', 'field'] as const;
-export const USER_STATUSES = ['invited', 'active', 'deactivated'] as const;
+const USER_STATUSES = ['invited', 'active', 'deactivated'] as const;
 export type Role = (typeof ROLES)[number];
 
 const currency = f.code((text) => /^[a-z]{3}$/i.test(text), 'Enter a currency code such as INR.');

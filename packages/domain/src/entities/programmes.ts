@@ -3,7 +3,7 @@ import { entity } from './entity';
 import * as f from './fields';
 import { checkPoint, point } from './location';
 
-export const INITIATIVE_STATUSES = ['planned', 'active', 'closed'] as const;
+const INITIATIVE_STATUSES = ['planned', 'active', 'closed'] as const;
 
 export const initiatives = entity({
   fields: {

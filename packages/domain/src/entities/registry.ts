@@ -53,7 +53,7 @@ function perTable<T>(derive: (entity: Entity, table: Table) => T): Record<Table,
   return Object.fromEntries(entries) as Record<Table, T>;
 }
 
-export const META_COLUMNS = ['id', 'created_at', 'updated_at', 'created_by', 'version', 'deleted'];
+const META_COLUMNS = ['id', 'created_at', 'updated_at', 'created_by', 'version', 'deleted'];
 
 /** The synced columns of each table. */
 export const COLUMNS = perTable(({ fields, derived }) => [

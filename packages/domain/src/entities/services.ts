@@ -3,7 +3,7 @@ import { entity, unset } from './entity';
 import { householdOwner } from './families';
 import * as f from './fields';
 
-export const PRIORITIES = ['low', 'normal', 'urgent'] as const;
+const PRIORITIES = ['low', 'normal', 'urgent'] as const;
 
 /** `merged`: it met another device's move and prevailed. `not_applied`: the other move did. */
 export type UpdateOutcome = 'applied' | 'merged' | 'not_applied';

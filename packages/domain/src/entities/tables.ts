@@ -22,5 +22,3 @@ export const TABLES = [
 ] as const;
 
 export type Table = (typeof TABLES)[number];
-
-export const isTable = (name: unknown): name is Table => TABLES.includes(name as Table);

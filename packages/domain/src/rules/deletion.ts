@@ -5,7 +5,7 @@ import { Refusal } from './refusal';
 import { isFinal } from './requestStatus';
 
 /** The open requests that keep a household, or a member, from being deleted. */
-export async function openRequestsOf(
+async function openRequestsOf(
   source: RecordSource,
   table: 'households' | 'members',
   id: string,

@@ -15,7 +15,7 @@ export function DonorFormScreen() {
     table: 'donors',
     id,
     saved: text.saved,
-    onSaved: (savedId) => (id ? navigation.goBack() : navigation.replace('Donor', { id: savedId })),
+    opens: 'Donor',
   });
   const { control } = form;
   const hasGiven = useLocalQuery(findDonor, id ?? '', useNow().today).data?.last_gift;

@@ -6,7 +6,7 @@ import { Button, MenuGroup, MenuRow, Sheet } from '@/components';
 import { FormScreen, TextField } from '@/components/form';
 import { useLocalQuery, useRecordForm } from '@/hooks';
 import { t } from '@/i18n';
-import { useAppNavigation, useHeader, useParams } from '@/navigation';
+import { useHeader, useParams } from '@/navigation';
 import { space } from '@/theme';
 import { MemberChecklist } from './MemberChecklist';
 
@@ -17,7 +17,6 @@ type Ticks = Record<string, boolean>;
 
 export function GroupFormScreen() {
   const { id, communityId } = useParams('GroupForm');
-  const navigation = useAppNavigation();
   const [choosing, setChoosing] = useState(false);
   const form = useRecordForm({
     table: 'groups',
@@ -31,7 +30,7 @@ export function GroupFormScreen() {
       }
       return ownerId;
     },
-    onSaved: (savedId) => (id ? navigation.goBack() : navigation.replace('Group', { id: savedId })),
+    opens: 'Group',
   });
   const { control } = form;
   const { field } = useController({ control, name: 'ticks' });

@@ -2,7 +2,7 @@ import { optionsOf } from '@/components';
 import { ChoiceField, FormScreen, LocationField, TextField } from '@/components/form';
 import { useRecordForm } from '@/hooks';
 import { t } from '@/i18n';
-import { useAppNavigation, useHeader, useParams } from '@/navigation';
+import { useHeader, useParams } from '@/navigation';
 import { CommunityField } from '../communities/CommunityField';
 import { LikelyMatches } from '../duplicates/LikelyMatches';
 
@@ -10,14 +10,12 @@ const text = t.households;
 
 export function HouseholdFormScreen() {
   const { id, communityId } = useParams('HouseholdForm');
-  const navigation = useAppNavigation();
   const form = useRecordForm({
     table: 'households',
     id,
     defaults: { community_id: communityId },
     saved: text.saved,
-    onSaved: (savedId) =>
-      id ? navigation.goBack() : navigation.replace('Household', { id: savedId }),
+    opens: 'Household',
   });
   const { control } = form;
   useHeader({ title: id ? text.edit : text.add });

@@ -47,7 +47,7 @@ function RequestForm({ id, defaults }: { id?: string; defaults: Typed }) {
     id,
     defaults,
     saved: text.saved,
-    onSaved: id ? undefined : (saved) => navigation.replace('Request', { id: saved }),
+    opens: 'Request',
   });
   const { control } = form;
   const [householdId, memberId, serviceTypeId] = useWatch({

@@ -1,7 +1,7 @@
 import { DateField, FormScreen, TextField } from '@/components/form';
 import { useNow, useRecordForm } from '@/hooks';
 import { t } from '@/i18n';
-import { useAppNavigation, useHeader, useParams } from '@/navigation';
+import { useHeader, useParams } from '@/navigation';
 import { CommunityField } from '../communities/CommunityField';
 import { InitiativeField } from '../initiatives/InitiativeField';
 
@@ -9,15 +9,13 @@ const text = t.trainings;
 
 export function TrainingFormScreen() {
   const { id, communityId } = useParams('TrainingForm');
-  const navigation = useAppNavigation();
   const { today } = useNow();
   const form = useRecordForm({
     table: 'trainings',
     id,
     defaults: { community_id: communityId, start: today, end: today },
     saved: text.saved,
-    onSaved: (savedId) =>
-      id ? navigation.goBack() : navigation.replace('Training', { id: savedId }),
+    opens: 'Training',
   });
   const { control } = form;
   useHeader({ title: id ? text.edit : text.add });
