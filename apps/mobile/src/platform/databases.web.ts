@@ -7,7 +7,8 @@ export const databases: Databases = {
     // Asks the browser not to evict unsent work when the disk runs low.
     void navigator.storage.persist();
     // SQLite has a pool of only six files here, so temporary ones stay in memory.
-    return connect(name, 'PRAGMA temp_store = MEMORY;');
+    // Each read or write of a page is a call to the browser, so pages are large.
+    return connect(name, 'PRAGMA temp_store = MEMORY; PRAGMA page_size = 32768;');
   },
   remove: (name) => deleteDatabaseAsync(name),
 };

@@ -1,40 +1,54 @@
-import {
-  openDatabaseAsync,
-  type SQLiteBindValue,
-  type SQLiteExecuteAsyncResult,
-} from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteBindValue, type SQLiteStatement } from 'expo-sqlite';
 
 type Params = readonly SQLiteBindValue[];
+
+/** With SQLite's default of 2 MiB, a large organization's indexes are read again and again. */
+const CACHE_KIB = 32 * 1024;
+/** Preparing and finalizing are a native call each, so the latest statements stay prepared. */
+const KEPT_STATEMENTS = 100;
+
+// Finalizing a failed statement fails too, with a message that would hide the cause.
+const finalize = (statement: SQLiteStatement) => statement.finalizeAsync().catch(() => undefined);
 
 /** Opens a database file as the engine's SQL port, after running the platform's `pragmas`. */
 export async function connect(file: string, pragmas: string) {
   const database = await openDatabaseAsync(file, { useNewConnection: true });
   try {
-    await database.execAsync(pragmas);
+    await database.execAsync(`${pragmas} PRAGMA cache_size = -${CACHE_KIB};`);
   } catch (error) {
     await database.closeAsync();
     throw error;
   }
+  const kept = new Map<string, SQLiteStatement>();
 
-  async function execute<Row, Result>(
-    sql: string,
-    params: Params,
-    read: (result: SQLiteExecuteAsyncResult<Row>) => Result | Promise<Result>,
-  ): Promise<Result> {
-    const statement = await database.prepareAsync(sql);
+  /** Reads to the end also after a write, since an unfinished statement would hold its lock. */
+  async function all<Row>(sql: string, params: Params = []): Promise<Row[]> {
+    const statement = kept.get(sql) ?? (await database.prepareAsync(sql));
+    kept.delete(sql);
+    let rows: Row[];
     try {
-      return await read(await statement.executeAsync<Row>([...params]));
-    } finally {
-      // Finalizing a failed statement fails too, with a message that would hide the cause.
-      await statement.finalizeAsync().catch(() => undefined);
+      rows = await (await statement.executeAsync<Row>([...params])).getAllAsync();
+    } catch (error) {
+      await finalize(statement);
+      throw error;
+    }
+    kept.set(sql, statement);
+    await keepOnly(KEPT_STATEMENTS);
+    return rows;
+  }
+
+  async function keepOnly(count: number) {
+    for (const [sql, statement] of kept) {
+      if (kept.size <= count) return;
+      kept.delete(sql);
+      await finalize(statement);
     }
   }
 
   return {
     exec: (sql: string) => database.execAsync(sql),
-    run: (sql: string, params: Params = []) => execute(sql, params, () => undefined),
-    all: <Row>(sql: string, params: Params = []) =>
-      execute<Row, Row[]>(sql, params, (result) => result.getAllAsync()),
-    close: () => database.closeAsync(),
+    run: async (sql: string, params?: Params) => void (await all(sql, params)),
+    all,
+    close: () => keepOnly(0).then(() => database.closeAsync()),
   };
 }

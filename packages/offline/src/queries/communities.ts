@@ -1,20 +1,24 @@
 import type { Reader } from '../store/store';
 import { countRows, matches, selectRows, where, type Page } from './select';
 
+const byName = (page: Page, search: string) => ({
+  where: matches(search),
+  orderBy: 'r.search, r.id',
+  page,
+});
+
 export function listCommunities(sql: Reader, page: Page, search: string) {
   return selectRows<'communities', { households: number }>(sql, 'communities', {
     extra: {
       households: 'select count(*) from households where community_id = r.id and deleted = 0',
     },
-    where: matches(search),
-    orderBy: 'r.search, r.id',
-    page,
+    ...byName(page, search),
   });
 }
 
 /** For a picker. */
 export async function communityOptions(sql: Reader, page: Page, search: string) {
-  const rows = await listCommunities(sql, page, search);
+  const rows = await selectRows(sql, 'communities', byName(page, search));
   return rows.map(({ id, name, district }) => ({
     id,
     label: name,

@@ -2,13 +2,13 @@ import {
   idNumberKey,
   likelyMatches,
   likelyPairs,
+  nameKey,
   phoneKey,
   type Mergeable,
   type Person,
 } from '@ngo/domain';
-import { IN_LIST } from '../store/rows';
 import type { Reader } from '../store/store';
-import { where, type Condition, type Page } from './select';
+import { where, within, type Condition, type Page } from './select';
 
 export interface Candidate extends Person {
   community: string;
@@ -29,49 +29,72 @@ const OWN = {
   },
 };
 
-// Spelt exactly as in the indexes, which SQLite would otherwise not use.
-const PHONE_KEY = 'r.phone is not null and substr(r.phone, -9)';
-const ID_KEY = `r.id_number is not null and upper(
-  replace(replace(replace(replace(r.id_number, ' ', ''), '-', ''), '/', ''), '.', ''))`;
+/** Spelt exactly as in the indexes, which SQLite would otherwise not use. */
+const NUMBER_KEYS = {
+  phone: (row: string) => `substr(${row}.phone, -9)`,
+  id_number: (row: string) => `upper(
+    replace(replace(replace(replace(${row}.id_number, ' ', ''), '-', ''), '/', ''), '.', ''))`,
+};
+type NumberField = keyof typeof NUMBER_KEYS;
+const NUMBERS: Record<Mergeable, NumberField[]> = {
+  households: ['phone'],
+  members: ['phone', 'id_number'],
+};
 
-function readPeople(sql: Reader, table: Mergeable, condition: Condition) {
+const hasNumber = (field: NumberField, row: string) =>
+  `${row}.${field} is not null and ${NUMBER_KEYS[field](row)}`;
+
+/** Those with the given rowids, or with a number among what `keysOf` selects. The oldest first. */
+function readPeople(
+  sql: Reader,
+  table: Mergeable,
+  rowids: number[],
+  keysOf: (field: NumberField) => Condition,
+) {
+  const byNumber = NUMBERS[table].map((field) =>
+    within(
+      `union all select rowid from ${table} n where ${hasNumber(field, 'n')} in (`,
+      keysOf(field),
+    ),
+  );
   return sql.all<Candidate>(
     `select r.id, r.community_id, r.phone, r.created_at, ${OWN[table].columns},
       h.head_name, h.address,
       (select name from communities where id = r.community_id) as community,
       (select name from users where id = r.created_by) as registered_by
-    from ${table} r join households h on h.id = ${OWN[table].household}
-    where +r.deleted = 0 and ${condition.sql}`,
-    condition.params,
+    from ${table} r cross join households h on h.id = ${OWN[table].household}
+    where r.deleted = 0 and r.rowid in (
+      select value from json_each(?) ${byNumber.map((part) => part.sql).join(' ')})
+    order by r.created_at, r.id`,
+    [JSON.stringify(rowids), ...byNumber.flatMap(({ params }) => params)],
   );
 }
 
-const inCommunity = (sql: Reader, table: Mergeable, communityId: string) =>
-  readPeople(sql, table, where('h.community_id = ? and h.deleted = 0', communityId));
-
-/** Adds whoever, in any community, shares a phone or an ID number with one of `sought`. */
-async function withSameNumbers(
-  sql: Reader,
-  table: Mergeable,
-  locals: Candidate[],
-  sought: Person[],
-) {
-  const among = (column: string, keys: string[]) =>
-    readPeople(sql, table, where(`${column} ${IN_LIST}`, JSON.stringify(keys)));
-  const phones = sought.flatMap(({ phone }) => (phone ? phoneKey(phone) : []));
-  const ids = sought.flatMap(({ id_number }) => (id_number ? idNumberKey(id_number) : []));
-  const all = [
-    ...locals,
-    ...(await among(PHONE_KEY, phones)),
-    ...(table === 'members' ? await among(ID_KEY, ids) : []),
-  ];
-  return [...new Map(all.map((person) => [person.id, person])).values()];
+/** A community's rowids by `nameKey`. The names come from an index, and as one value. */
+async function readNamesakes(sql: Reader, table: Mergeable, communityId: string) {
+  const [all] = await sql.all<{ rowids: string; names: string | null }>(
+    `select json_group_array(rowid) as rowids,
+      group_concat(substr(search, 1, instr(search, '\n')), '') as names
+    from ${table} where community_id = ? and deleted = 0`,
+    [communityId],
+  );
+  const names = all?.names?.split('\n') ?? [];
+  const namesakes = new Map<string, number[]>();
+  (JSON.parse(all?.rowids ?? '[]') as number[]).forEach((rowid, index) => {
+    const key = nameKey(names[index] ?? '');
+    namesakes.set(key, [...(namesakes.get(key) ?? []), rowid]);
+  });
+  return namesakes;
 }
 
 /** The few records that someone being registered may already be. */
 export async function findLikelyMatches(sql: Reader, table: Mergeable, person: Person) {
-  const locals = person.name ? await inCommunity(sql, table, person.community_id) : [];
-  return likelyMatches(person, await withSameNumbers(sql, table, locals, [person])).slice(0, 3);
+  const { name, phone, id_number, community_id } = person;
+  const locals = name ? await readNamesakes(sql, table, community_id) : null;
+  const keys = { phone: phone && phoneKey(phone), id_number: id_number && idNumberKey(id_number) };
+  const namesakes = locals?.get(nameKey(name)) ?? [];
+  const people = await readPeople(sql, table, namesakes, (field) => where('?', keys[field]));
+  return likelyMatches(person, people).slice(0, 3);
 }
 
 /** Pairs with at least one side in the community. The older record comes first in each. */
@@ -81,9 +104,17 @@ export async function listLikelyPairs(
   table: Mergeable,
   communityId: string,
 ) {
-  const locals = await inCommunity(sql, table, communityId);
-  const people = await withSameNumbers(sql, table, locals, locals);
-  people.sort((a, b) => (a.created_at + a.id < b.created_at + b.id ? -1 : 1));
+  const byName = [...(await readNamesakes(sql, table, communityId)).values()];
+  const namesakes = byName.filter((rowids) => rowids.length > 1).flat();
+  const people = await readPeople(sql, table, namesakes, (field) =>
+    where(
+      `select ${NUMBER_KEYS[field]('local')} from ${table} local
+      where local.community_id = ? and local.deleted = 0 and local.${field} is not null
+        and exists (select 1 from ${table} other where other.rowid != local.rowid
+          and ${hasNumber(field, 'other')} = ${NUMBER_KEYS[field]('local')})`,
+      communityId,
+    ),
+  );
   return likelyPairs(people)
     .filter(({ first, second }) => [first.community_id, second.community_id].includes(communityId))
     .reverse()

@@ -1,6 +1,8 @@
 import type { Row } from '@ngo/domain';
+import { IN_LIST } from '../store/rows';
 import type { Reader } from '../store/store';
-import { allOf, matches, searchTerms, selectRows, where, type Page } from './select';
+import { rareMatches } from './rareMatches';
+import { allOf, anyOf, matches, searchTerms, selectRows, where, within, type Page } from './select';
 
 export interface FamilySearch {
   /** Without it, every community on this device is searched. */
@@ -14,32 +16,34 @@ export interface FamilySearch {
 const LIVING_HERE = `from members
   where household_id = r.id and deleted = 0 and presence = 'present'`;
 
-function householdOrMemberMatches({ text, communityId }: FamilySearch) {
-  const household = matches(text);
-  const member = allOf(
-    communityId && where('m.community_id = ?', communityId),
-    where('m.deleted = 0'),
-    matches(text, 'm.search'),
-  );
+/** Households found by their own details or by a member's. */
+export async function familyMatches(sql: Reader, text: string) {
+  if (searchTerms(text).length === 0) return null;
+  const own = await rareMatches(sql, 'households', 'rowid', text);
+  const members = own && (await rareMatches(sql, 'members', 'rowid', text));
+  const theirs = 'from members m where m.deleted = 0 and';
+  if (!own || !members) {
+    const member = allOf(where('m.household_id = r.id'), matches(text, 'm.search'));
+    return anyOf(matches(text), within(`exists (select 1 ${theirs} `, member));
+  }
   return where(
-    `${household.sql} or r.id in (select m.household_id from members m where ${member.sql})`,
-    ...household.params,
-    ...member.params,
+    `r.rowid in (${own.sql} union all
+      select (select rowid from households where id = m.household_id)
+      ${theirs} m.rowid in (${members.sql}))`,
+    ...own.params,
+    ...members.params,
   );
 }
 
 function matchingMembers(sql: Reader, householdIds: string[], text: string) {
-  const inPage = where(
-    `r.household_id in (${householdIds.map(() => '?').join()})`,
-    ...householdIds,
-  );
+  const inPage = where(`r.household_id ${IN_LIST}`, JSON.stringify(householdIds));
   return selectRows(sql, 'members', { where: allOf(inPage, matches(text)) });
 }
 
 /** Households by head's name, each with the names of its members that the text found. */
 export async function searchFamilies(sql: Reader, page: Page, search: FamilySearch) {
   const { communityId, text, income, disability, beneficiary } = search;
-  const typed = searchTerms(text).length > 0;
+  const typed = await familyMatches(sql, text);
   const households = await selectRows<'households', { size: number; community: string }>(
     sql,
     'households',
@@ -51,7 +55,7 @@ export async function searchFamilies(sql: Reader, page: Page, search: FamilySear
       where: allOf(
         communityId && where('r.community_id = ?', communityId),
         income && where('r.income_band = ?', income),
-        typed && householdOrMemberMatches(search),
+        typed,
         disability && where(`exists (select 1 ${LIVING_HERE} and disability)`),
         beneficiary && where(`exists (select 1 ${LIVING_HERE} and is_beneficiary)`),
       ),
@@ -60,7 +64,7 @@ export async function searchFamilies(sql: Reader, page: Page, search: FamilySear
     },
   );
   const ids = households.map(({ id }) => id);
-  const found = typed ? await matchingMembers(sql, ids, text) : [];
+  const found = typed && ids.length > 0 ? await matchingMembers(sql, ids, text) : [];
   return households.map((household) => ({
     ...household,
     found: found.filter((member) => member.household_id === household.id).map(({ name }) => name),

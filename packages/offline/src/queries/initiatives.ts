@@ -1,14 +1,13 @@
 import type { Reader } from '../store/store';
-import { countReach } from './reach';
+import { readReaches } from './reach';
 import { matches, selectRows, type Page } from './select';
 
 const orderBy = `r.status = 'closed', r.search, r.id`;
 
 export async function listInitiatives(sql: Reader, page: Page) {
   const rows = await selectRows(sql, 'initiatives', { orderBy, page });
-  return Promise.all(
-    rows.map(async (row) => ({ ...row, reach: await countReach(sql, { initiativeId: row.id }) })),
-  );
+  const reachOf = await readReaches(sql);
+  return rows.map((row) => ({ ...row, reach: reachOf(row.id) }));
 }
 
 export type InitiativeProgress = Awaited<ReturnType<typeof listInitiatives>>[number];

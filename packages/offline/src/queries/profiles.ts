@@ -104,7 +104,7 @@ export async function otherHouseholdOptions(sql: Reader, page: Page, search: str
     extra: { community: 'select name from communities where id = r.community_id' },
     where: allOf(where('r.id != ?', id), matches(search)),
     // The order of the index, so that a page needs no sorting.
-    orderBy: 'r.community_id, r.deleted, r.search',
+    orderBy: 'r.community_id, r.search',
     page,
   });
   return rows.map(({ id, head_name, address, community }) => ({

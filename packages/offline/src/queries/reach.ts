@@ -11,37 +11,61 @@ export interface Reach {
   guests: number;
 }
 
-/** One row for each service delivered and for each person present at a session. */
-const CONTACTS = `(
-  select initiative_id, community_id, date, id as service, household_id, member_id, null as guest
-  from service_records where deleted = 0
-  union all
-  select t.initiative_id, t.community_id, s.date, null, null, a.member_id,
-    t.community_id || lower(a.guest_name)
-  from trainings t
-  cross join sessions s on s.training_id = t.id and s.deleted = 0
-  cross join attendance a on a.session_id = s.id and a.deleted = 0
-  where t.deleted = 0)`;
-
-const COUNTS = `count(service) as services, count(distinct household_id) as households,
-  count(distinct member_id) as members, count(distinct guest) as guests`;
-
 export interface ReachFilter {
   initiativeId: string | null;
   /** Both days are included. */
   period?: { from: string; to: string };
 }
 
-const conditionOf = ({ initiativeId, period }: ReachFilter) =>
-  allOf(
+type Reached = Exclude<keyof Reach, 'services'>;
+
+/** One training, or an initiative's services in one community, with a line for each one reached. */
+type Work = Record<Reached, string | null> & {
+  initiative_id: string | null;
+  community_id: string;
+  services: number;
+};
+
+/** Reads indexes alone. SQLite's own distinct counts take several times as long as `tally`. */
+function readWork(sql: Reader, { initiativeId, period }: ReachFilter) {
+  const { sql: condition, params } = allOf(
     initiativeId && where('initiative_id = ?', initiativeId),
     period && where('date between ? and ?', period.from, period.to),
   );
+  const lines = (value: string) => `group_concat(${value}, '\n')`;
+  return sql.all<Work>(
+    `select initiative_id, community_id, count(*) as services,
+      ${lines('household_id')} as households, ${lines('member_id')} as members, null as guests
+    from service_records where deleted = 0 and ${condition} group by initiative_id, community_id
+    union all
+    select t.initiative_id, t.community_id, 0, null, ${lines('a.member_id')},
+      ${lines('t.community_id || lower(a.guest_name)')}
+    from trainings t
+    cross join sessions s on s.training_id = t.id and s.deleted = 0
+    cross join attendance a on a.session_id = s.id and a.deleted = 0
+    where t.deleted = 0 and ${condition} group by t.rowid`,
+    [...params, ...params],
+  );
+}
 
-export async function countReach(sql: Reader, filter: ReachFilter): Promise<Reach> {
-  const { sql: condition, params } = conditionOf(filter);
-  const rows = await sql.all<Reach>(`select ${COUNTS} from ${CONTACTS} where ${condition}`, params);
-  return rows[0] as Reach;
+function tally(work: Work[]): Reach {
+  const distinct = (kind: Reached) => {
+    const seen = new Set<string>();
+    for (const part of work) for (const one of part[kind]?.split('\n') ?? []) seen.add(one);
+    return seen.size;
+  };
+  return {
+    services: work.reduce((sum, { services }) => sum + services, 0),
+    households: distinct('households'),
+    members: distinct('members'),
+    guests: distinct('guests'),
+  };
+}
+
+/** Gives each initiative's reach to date. */
+export async function readReaches(sql: Reader) {
+  const work = await readWork(sql, { initiativeId: null });
+  return (id: string) => tally(work.filter(({ initiative_id }) => initiative_id === id));
 }
 
 export interface ReportLine extends Reach {
@@ -51,18 +75,34 @@ export interface ReportLine extends Reach {
   community: string;
 }
 
+async function namesInOrder(sql: Reader, rows: string) {
+  const found = await sql.all<{ id: string; name: string }>(
+    `select id, name from ${rows} order by search, id`,
+  );
+  return new Map<string | null, string | null>(found.map(({ id, name }) => [id, name]));
+}
+
 /** The total is counted by itself, since one person can be in several lines. */
 export async function funderReport(sql: Reader, filter: Required<ReachFilter>) {
-  const { sql: condition, params } = conditionOf(filter);
-  const lines = await sql.all<ReportLine>(
-    `select c.id || coalesce(i.id, '') as key, i.name as initiative, c.name as community, ${COUNTS}
-    from ${CONTACTS} r
-    cross join communities c on c.id = r.community_id
-    left join initiatives i on i.id = r.initiative_id and i.deleted = 0
-    where ${condition} group by i.id, c.id order by i.id is null, i.search, i.id, c.search`,
-    params,
-  );
-  return { ...filter.period, lines, total: await countReach(sql, filter) };
+  const work = await readWork(sql, filter);
+  const initiatives = (await namesInOrder(sql, 'initiatives where deleted = 0')).set(null, null);
+  const communities = await namesInOrder(sql, 'communities');
+  const byLine = new Map<string, Work[]>();
+  const keyOf = (community: string | null, initiative: string | null) =>
+    `${community}${initiatives.has(initiative) ? (initiative ?? '') : ''}`;
+  for (const part of work) {
+    const key = keyOf(part.community_id, part.initiative_id);
+    byLine.set(key, [...(byLine.get(key) ?? []), part]);
+  }
+  const lines: ReportLine[] = [];
+  for (const [initiativeId, initiative] of initiatives) {
+    for (const [communityId, community] of communities) {
+      const key = keyOf(communityId, initiativeId);
+      const parts = byLine.get(key);
+      if (parts) lines.push({ key, initiative, community: community ?? '', ...tally(parts) });
+    }
+  }
+  return { ...filter.period, lines, total: tally(work) };
 }
 
 export type FunderReport = Awaited<ReturnType<typeof funderReport>>;

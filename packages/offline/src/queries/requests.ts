@@ -1,5 +1,6 @@
 import { DAY, OPEN_STATUSES, toTimestamp, type RequestStatus, type Row } from '@ngo/domain';
 import type { Reader } from '../store/store';
+import { requestMatches } from './requestSearch';
 import { allOf, matches, selectRows, where, type Page, type Shown } from './select';
 
 export interface RequestFilter {
@@ -45,17 +46,12 @@ const NAMES: Record<keyof Names, string> = {
     from users u where u.id = r.assignee_id and r.closed_at is null`,
 };
 
-const SEARCHED = `(r.search
-  || coalesce((select search from households where id = r.household_id), '')
-  || coalesce((select search from members where id = r.member_id), '')
-  || coalesce((select search from service_types where id = r.service_type_id), ''))`;
-
 function assignedTo(community: string) {
   return `exists (select 1 from community_assignments a
     where a.user_id = u.id and a.community_id = ${community} and a.deleted = 0)`;
 }
 
-function conditionOf(filter: RequestFilter) {
+async function conditionOf(sql: Reader, filter: RequestFilter) {
   const { status, ownedBy, overdueOn, age } = filter;
   const equals = (column: string, value?: string) => value && where(`r.${column} = ?`, value);
   // Only the first spelling uses the queue's index, which one beneficiary's list must not walk.
@@ -82,16 +78,16 @@ function conditionOf(filter: RequestFilter) {
     overdueOn && allOf(isActive, where('r.due_date < ?', overdueOn)),
     age?.min !== undefined && aged('>=', age.now, age.min),
     age?.max !== undefined && aged('<', age.now, age.max + 1),
-    matches(filter.search ?? '', SEARCHED),
+    await requestMatches(sql, filter.search ?? ''),
   );
 }
 
 /** Open before closed, then urgent and oldest first. */
-export function listRequests(sql: Reader, page: Page, filter: RequestFilter) {
+export async function listRequests(sql: Reader, page: Page, filter: RequestFilter) {
   const openFirst = filter.status ? '' : 'r.closed_at is not null,';
   return selectRows<'service_requests', Names>(sql, 'service_requests', {
     extra: NAMES,
-    where: conditionOf(filter),
+    where: await conditionOf(sql, filter),
     orderBy: `${openFirst} r.priority <> 'urgent', r.created_at, r.id`,
     page,
   });
@@ -103,7 +99,7 @@ export function firstRequests(sql: Reader, limit: number, filter: RequestFilter)
 
 /** How many requests of each status pass the other filters. */
 export async function countRequests(sql: Reader, filter: RequestFilter) {
-  const { sql: condition, params } = conditionOf({ ...filter, status: undefined });
+  const { sql: condition, params } = await conditionOf(sql, { ...filter, status: undefined });
   const rows = await sql.all<{ status: RequestStatus; count: number }>(
     `select r.status, count(*) as count from service_requests r
     where r.deleted = 0 and ${condition} group by r.status`,

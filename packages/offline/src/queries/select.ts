@@ -18,14 +18,23 @@ export interface Condition {
 
 export const where = (sql: string, ...params: Cell[]): Condition => ({ sql, params });
 
-/** Joins conditions with `and`, leaving out the falsy ones. */
-export function allOf(...conditions: (Condition | false | '' | null | undefined)[]): Condition {
+type MaybeCondition = Condition | false | '' | null | undefined;
+
+function joined(word: 'and' | 'or', conditions: MaybeCondition[]): Condition {
   const given = conditions.filter((condition) => !!condition);
   return {
-    sql: given.map(({ sql }) => `(${sql})`).join(' and ') || 'true',
+    sql: given.map(({ sql }) => `(${sql})`).join(` ${word} `) || String(word === 'and'),
     params: given.flatMap(({ params }) => params),
   };
 }
+
+/** Joins conditions with `and`, leaving out the falsy ones. */
+export const allOf = (...conditions: MaybeCondition[]) => joined('and', conditions);
+export const anyOf = (...conditions: MaybeCondition[]) => joined('or', conditions);
+
+/** Puts a condition or a query inside further SQL. */
+export const within = (before: string, { sql, params }: Condition, after = ')') =>
+  where(before + sql + after, ...params);
 
 /** The words of a search, folded. A typed number is one word, whatever spaces it has. */
 export function searchTerms(typed: string): string[] {
@@ -34,13 +43,14 @@ export function searchTerms(typed: string): string[] {
 }
 
 /** Every typed word is somewhere in a `search` column, or in an expression over several. */
-export function matches(typed: string, column = 'r.search'): Condition {
+export function matches(typed: string, column = 'r.search', slot = '?'): Condition {
+  const holds = `instr(${column}, ${slot})`;
   return allOf(
     ...searchTerms(typed).map((term) => {
       const bare = withoutSeparators(term);
       return /\d/.test(term) && bare !== term
-        ? where(`instr(${column}, ?) or instr(${column}, ?)`, term, bare)
-        : where(`instr(${column}, ?)`, term);
+        ? where(`${holds} or ${holds}`, term, bare)
+        : where(holds, term);
     }),
   );
 }

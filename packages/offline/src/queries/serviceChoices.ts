@@ -1,4 +1,5 @@
 import type { Reader } from '../store/store';
+import { familyMatches } from './familySearch';
 import { listRequests } from './requests';
 import { allOf, findRow, matches, selectRows, where, type Page } from './select';
 
@@ -6,20 +7,13 @@ const byName = 'r.search, r.id';
 
 /** Found by its own details or by a member's. */
 export async function beneficiaryOptions(sql: Reader, page: Page, search: string) {
-  const byMember = matches(search, 'm.search');
-  const own = matches(search);
   const households = await selectRows<'households', { community: string | null }>(
     sql,
     'households',
     {
       extra: { community: 'select name from communities where id = r.community_id' },
-      where: where(
-        `(${own.sql}) or exists (select 1 from members m
-        where m.household_id = r.id and m.deleted = 0 and ${byMember.sql})`,
-        ...own.params,
-        ...byMember.params,
-      ),
-      orderBy: byName,
+      where: allOf(await familyMatches(sql, search)),
+      orderBy: 'r.search, r.rowid',
       page,
     },
   );

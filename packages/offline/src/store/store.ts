@@ -6,8 +6,9 @@ import { largeOutbox } from './migrations/003-large-outbox';
 import { shelvedIndexes } from './migrations/004-shelved-indexes';
 import { rebuildIndexes } from './shelvedIndexes';
 import { sealedJournal } from './migrations/005-sealed-journal';
+import { screenIndexes } from './migrations/006-screen-indexes';
 
-const MIGRATIONS = [first, authSubject, largeOutbox, shelvedIndexes, sealedJournal];
+const MIGRATIONS = [first, authSubject, largeOutbox, shelvedIndexes, sealedJournal, screenIndexes];
 
 export type Reader = Pick<Sql, 'all'>;
 

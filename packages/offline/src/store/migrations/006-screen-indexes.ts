@@ -1,0 +1,43 @@
+const live = (name: string, table: string, key: string) =>
+  `create index ${name} on ${table} (${key}) where deleted = 0`;
+
+export const screenIndexes = [
+  ...[
+    'households_by_community_id_deleted_search',
+    'households_in_name_order',
+    'members_in_name_order',
+    'service_records_by_initiative_id',
+    'service_records_by_request_id',
+    'service_records_by_member_id',
+    'service_requests_by_member_id',
+    'attendance_by_session_id',
+  ].map((name) => `drop index ${name}`),
+  live('households_in_name_order', 'households', 'search'),
+  live('households_by_community', 'households', 'community_id, search'),
+  live('members_by_community', 'members', 'community_id, search'),
+  live(
+    'service_records_reach',
+    'service_records',
+    'initiative_id, community_id, date, household_id, member_id',
+  ),
+  'create index attendance_by_session_id on attendance (session_id, deleted, member_id, guest_name)',
+  ...[
+    ['service_records', 'request_id'],
+    ['service_records', 'member_id'],
+    ['service_requests', 'member_id'],
+  ].map(
+    ([table, link]) =>
+      `create index ${table}_by_${link} on ${table} (${link}) where ${link} is not null`,
+  ),
+
+  `create table search_blocks (
+    source text not null, last_rowid integer not null, text blob not null,
+    primary key (source, last_rowid))`,
+  // SQLite gives the highest rowids out again once their rows are gone, so no block may cover them.
+  ...['households', 'members', 'service_requests'].map(
+    (table) => `create trigger ${table}_reopen_blocks after delete on ${table} begin
+      delete from search_blocks where source = '${table}'
+        and last_rowid > min(old.rowid - 1, (select coalesce(max(rowid), 0) from ${table}));
+    end`,
+  ),
+];
