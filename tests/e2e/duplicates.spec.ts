@@ -36,11 +36,25 @@ test('an administrator merges a family registered twice, and a late change follo
   await phone.answer('Merge');
   await phone.see('No likely duplicates');
   expect(await admin.rows('households')).toMatchObject([{ id }]);
+  await phone.visit(`/more/changes/households/${id}`);
+  await phone.see(/^Merged into this record/);
+  await phone.see('Aasha Dewi');
 
   await worker.setOffline(false);
   await expect
     .poll(() => admin.rows('members'))
     .toMatchObject(['Geeta', 'Mohan'].map((name) => ({ name, household_id: id })));
+});
+
+test('a pair found by a typing slip is dismissed for good', async ({ admin, openDevice }) => {
+  const { community_id } = await registerAsha(admin);
+  await admin.create('households', { community_id, head_name: 'Asha Dvei' });
+  const phone = await openDevice(admin);
+  await phone.visit('/more/duplicates');
+  await phone.tap('Not the same');
+  await phone.answer('Not the same');
+  await phone.see('No likely duplicates');
+  expect(await admin.rows('households')).toHaveLength(2);
 });
 
 test('an administrator restores a deleted household with its members', async ({

@@ -1,4 +1,4 @@
-import { pairId } from '@ngo/domain';
+import { areDistinct, pairId, readTrail } from '@ngo/domain';
 import { expect, test } from 'vitest';
 import { refusal, upsert } from './support/client';
 import { startOrganization } from './support/server';
@@ -126,4 +126,34 @@ test('merging members keeps each seat and attendance once', async () => {
     { id: pairId('attendance', { session_id, member_id: kept }), community_id: north },
   ]);
   expect(await live('service_records')).toMatchObject([{ member_id: kept, household_id: home }]);
+});
+
+test('a survivor’s history holds its duplicates’, within the reader’s scope', async () => {
+  const { admin, worker, south, household, merge } = await start();
+  const [kept, twin, triplet] = [await household(), await household(), await household()];
+  const far = await household({ community_id: south });
+  await merge('households', triplet, twin);
+  for (const id of [twin, far]) await merge('households', id, kept);
+  const records = async (reader) => {
+    const { entries } = await reader.ok('GET', `/records/households/${kept}/history`);
+    return new Set(entries.map(({ row_id }) => row_id));
+  };
+  expect(await records(admin)).toEqual(new Set([kept, twin, triplet, far]));
+  expect(await records(worker)).toEqual(new Set([kept, twin, triplet]));
+});
+
+test('a move and a dismissed pair leave a note that puts no edit in conflict', async () => {
+  const { admin, worker, south, household, member, edit, row } = await start();
+  const [home, far] = [await household(), await household({ community_id: south })];
+  await edit('members', await member(home), { household_id: far });
+  const dismiss = (from) => admin.call('POST', `/records/households/${home}/distinct`, { from });
+  expect(await dismiss(home)).toMatchObject(refusal(409, 'invalid'));
+  expect((await dismiss(far)).body).toEqual({ changed: 1 });
+  expect((await dismiss(far)).body).toEqual({ changed: 0 });
+
+  const [seen] = (await worker.pull()).households;
+  expect(seen.version).toBe(1);
+  expect(readTrail(seen)[0].changes).toEqual({ moved_out: ['Ram', null] });
+  expect(areDistinct(await row('households', far), seen)).toBe(true);
+  expect(seen.trail).not.toContain(far);
 });

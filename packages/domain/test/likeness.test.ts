@@ -24,6 +24,25 @@ test('numbers match anywhere, and names within a community', () => {
   expect(likeness({}, { ...far, name: 'Asha' })).toEqual([]);
 });
 
+test.each([
+  ['Ramesh Kumar', 'Ramseh Kumar', true],
+  ['Ramesh Kumar', 'Kumar Rmesh', true],
+  ['Ramesh Kumar', 'Ramesh Kumsr', true],
+  ['Asha Devi', 'Ahsa Devi', true],
+  ['सीताराम थापा', 'सिताराम थापा', true],
+  ['Ramesh Kumar', 'Ramseh Kumsr', false],
+  ['Sita Devi', 'Gita Devi', false],
+  ['Ram Kumar', 'Raj Kumar', false],
+  ['Mina Rao', 'Mira Rao', false],
+])('%s is one slip from %s: %s', (a, b, alike) => {
+  expect(likeness({ name: a }, { name: b })).toEqual(alike ? ['name'] : []);
+  expect(likelyPairs([person('a', a), person('b', b)])).toHaveLength(Number(alike));
+});
+
+test('a name with two like words is not paired with itself', () => {
+  expect(likelyPairs([person('a', 'Mohan Mohan')])).toEqual([]);
+});
+
 test('relatives with one phone, and namesakes born apart, are not matches', () => {
   const relative = { household_id: 'home', phone: '9712345678' };
   expect(likeness(relative, relative)).toEqual([]);

@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import { OperatorError } from '../operatorError';
 import { first } from './migrations/001-first';
 import { authSubject } from './migrations/002-auth-subject';
+import { mergedIndex } from './migrations/003-merged-index';
 import type { Database } from './schema';
 
-const MIGRATIONS = [first, authSubject];
+const MIGRATIONS = [first, authSubject, mergedIndex];
 const MIGRATION_LOCK = 4_000_001;
 
 export function requireKnownVersion(version: number) {

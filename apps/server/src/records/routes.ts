@@ -5,7 +5,9 @@ import {
   RESTORABLE,
   Refusal,
   TABLES,
+  distinctBody,
   mergeBody,
+  planDistinct,
   planMerge,
   planRestore,
   type HistoryReply,
@@ -19,7 +21,7 @@ import { ADMIN_ONLY, type Routes } from '../http/access';
 import { ApiError } from '../http/apiError';
 import { read, readId } from '../http/input';
 import { requireRow } from '../users/rows';
-import { readHistory } from './history';
+import { readHistory, readMergedIds } from './history';
 import type { Ledger } from './ledger';
 import { readActor } from './scope';
 import { writeRecords } from './writeRecords';
@@ -55,22 +57,29 @@ export const recordRoutes: Routes = (app, context) => {
     const { caller } = request;
     const table = readTable(request, TABLES);
     const actor = await readActor(context.db, caller);
-    const entries = await readHistory(context.db, caller.orgId, table, readId(request));
-    // The newest entry says which community the row is in now.
-    const audience = entries[0]?.audience;
     const isAdmin = actor.role === 'admin';
-    if (!audience || !(isAdmin || actor.communityIds.has(audience))) {
+    async function historyInScope(id: string) {
+      const all = await readHistory(context.db, caller.orgId, table, id);
+      // The newest entry says which community the row is in now.
+      return isAdmin || actor.communityIds.has(all[0]?.audience ?? '') ? all : [];
+    }
+    const entries = await historyInScope(readId(request));
+    if (entries.length === 0) {
       throw new ApiError(
         404,
         'not_found',
         'This record has not reached the server, or is not yours to see.',
       );
     }
+    for (const id of await readMergedIds(context.db, caller.orgId, table, readId(request))) {
+      entries.push(...(await historyInScope(id)));
+    }
+    entries.sort((a, b) => b.seq - a.seq);
     const hidden = isAdmin ? [] : hiddenLinks(table);
     return {
-      entries: entries.map(({ seq, user_id, at, changes }) => {
+      entries: entries.map(({ seq, row_id, user_id, at, changes }) => {
         for (const field of hidden) if (field in changes) changes[field] = [null, null];
-        return { seq, user_id, at, changes };
+        return { seq, row_id, user_id, at, changes };
       }),
     };
   });
@@ -96,6 +105,17 @@ export const recordRoutes: Routes = (app, context) => {
       const { into } = read(mergeBody, request.body);
       const duplicate = await requireRow(ledger, table, readId(request));
       return planMerge(ledger, table, duplicate, await requireRow(ledger, table, into), stamp);
+    }),
+  );
+
+  app.post(
+    '/records/:table/:id/distinct',
+    ADMIN_ONLY,
+    applying(async (ledger, request, stamp) => {
+      const table = readTable(request, MERGEABLE);
+      const { from } = read(distinctBody, request.body);
+      const row = await requireRow(ledger, table, readId(request));
+      return planDistinct(table, row, await requireRow(ledger, table, from), stamp);
     }),
   );
 };

@@ -5,7 +5,7 @@ import { requireValues, type Input } from '../entities/validation';
 import { planDeletion } from './deletion';
 import { planDonorStage } from './donorStage';
 import { checkLinks } from './links';
-import { checkMovable, planCommunityMove, planHistoryMove } from './moves';
+import { checkMovable, planCommunityMove, planDeparture, planHistoryMove } from './moves';
 import { checkAdminFields, type Actor } from './permissions';
 import { Plan, newRow, type RecordSource, type Write } from './plan';
 import { Refusal } from './refusal';
@@ -84,6 +84,7 @@ async function planUpsert(
   if (stored && table === 'members' && 'household_id' in changed) {
     const { household_id, community_id } = row as Row<'members'>;
     await planHistoryMove(plan, id, { household_id, community_id });
+    await planDeparture(plan, stored as Row<'members'>, { userId: actor.id, at });
   }
   if (table === 'contributions') await planDonorStage(plan, row as Row<'contributions'>, today);
   if (table === 'request_updates') {

@@ -1,4 +1,5 @@
-import { foldText } from '../input/text';
+import { areDistinct } from './distinct';
+import { fits, nameKey, nameShapes, type Shape } from './names';
 
 /** Why two records may be one, strongest first. */
 export type Likeness = 'id_number' | 'phone' | 'name';
@@ -12,18 +13,7 @@ export interface Person {
   phone: string | null;
   id_number: string | null;
   birth_date: string | null;
-}
-
-/** The same for a name in any word order, and in the usual spellings of one sound. */
-export function nameKey(name: string): string {
-  const sounds = foldText(name)
-    .replaceAll('ee', 'i')
-    .replaceAll('oo', 'u')
-    .replaceAll('w', 'v')
-    .replaceAll('y', 'i')
-    .replace(/([bdgjkpst])h/g, '$1')
-    .replace(/(\p{L})\1+/gu, '$1');
-  return (sounds.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).sort().join(' ');
+  trail?: string | null;
 }
 
 // The device's indexes `*_by_phone` and `members_by_id_number` hold the same two keys.
@@ -32,19 +22,22 @@ export const phoneKey = (phone: string) => phone.slice(-9);
 export const idNumberKey = (text: string) =>
   text.replace(/[ \-/.]/g, '').replace(/[a-z]/g, (letter) => letter.toUpperCase());
 
-function keysOf({ id_number, phone, name, community_id }: Person) {
-  const keys: [Likeness, string][] = [
-    ['id_number', idNumberKey(id_number ?? '')],
-    ['phone', phoneKey(phone ?? '')],
-    ['name', nameKey(name)],
-  ];
-  return keys
-    .filter(([, key]) => key)
-    .map(([by, key]) => ({ by, key: `${by}/${by === 'name' ? community_id : ''}/${key}` }));
+type Key = Shape & { by: Likeness };
+
+function keysOf({ id_number, phone, name, community_id }: Person): Key[] {
+  const keys: Key[] = [];
+  const idNumber = idNumberKey(id_number ?? '');
+  if (idNumber) keys.push({ by: 'id_number', key: `id/${idNumber}` });
+  if (phone) keys.push({ by: 'phone', key: `phone/${phoneKey(phone)}` });
+  for (const { key, word } of nameShapes(nameKey(name))) {
+    keys.push({ by: 'name', key: `${community_id}/${key}`, word });
+  }
+  return keys;
 }
 
 function ruledOut(by: Likeness, a: Person, b: Person) {
   const differ = (x: string | null, y: string | null) => !!x && !!y && x !== y;
+  if (areDistinct(a, b)) return true;
   if (by === 'id_number') return false;
   if (differ(idNumberKey(a.id_number ?? ''), idNumberKey(b.id_number ?? ''))) return true;
   // Relatives share a phone.
@@ -55,12 +48,13 @@ function ruledOut(by: Likeness, a: Person, b: Person) {
 /** Those of `people` who may be `person`, the likeliest first. */
 export function likelyMatches<P extends Person>(person: Person, people: P[]) {
   const others = people.filter(({ id }) => id !== person.id);
-  const keyed = others.map((other) => ({ other, keys: keysOf(other).map(({ key }) => key) }));
+  const keyed = others.map((other) => ({ other, keys: keysOf(other) }));
   const found = new Map<string, P & { by: Likeness }>();
-  for (const { by, key } of keysOf(person)) {
+  for (const sought of keysOf(person)) {
+    const { by } = sought;
     for (const { other, keys } of keyed) {
-      if (found.has(other.id) || !keys.includes(key) || ruledOut(by, person, other)) continue;
-      found.set(other.id, { ...other, by });
+      if (found.has(other.id) || !keys.some((key) => fits(sought, key))) continue;
+      if (!ruledOut(by, person, other)) found.set(other.id, { ...other, by });
     }
   }
   return [...found.values()];
@@ -68,19 +62,21 @@ export function likelyMatches<P extends Person>(person: Person, people: P[]) {
 
 /** Pairs each person with one earlier likely match, so that ten namesakes make nine pairs. */
 export function likelyPairs<P extends Person>(people: P[]) {
-  const earlier = new Map<string, P[]>();
+  const earlier = new Map<string, { first: P; key: Key }[]>();
   const pairs: { first: P; second: P; by: Likeness }[] = [];
   for (const second of people) {
-    let paired = false;
-    for (const { by, key } of keysOf(second)) {
-      const alike = earlier.get(key) ?? [];
-      const first = paired ? undefined : alike.findLast((other) => !ruledOut(by, other, second));
-      if (first) {
-        pairs.push({ first, second, by });
-        paired = true;
+    let match: { first: P } | undefined;
+    for (const key of keysOf(second)) {
+      const alike = earlier.get(key.key) ?? [];
+      if (!match) {
+        match = alike.findLast(
+          ({ first, key: theirs }) =>
+            first !== second && fits(key, theirs) && !ruledOut(key.by, first, second),
+        );
+        if (match) pairs.push({ first: match.first, second, by: key.by });
       }
-      alike.push(second);
-      earlier.set(key, alike);
+      alike.push({ first: second, key });
+      earlier.set(key.key, alike);
     }
   }
   return pairs;

@@ -1,6 +1,7 @@
-import { BACKLINKS, ENTITIES } from '../entities/registry';
+import { BACKLINKS, ENTITIES, type Row } from '../entities/registry';
 import type { Table } from '../entities/tables';
-import type { Plan } from './plan';
+import type { Plan, Stamp } from './plan';
+import { addToTrail } from './trail';
 import { Refusal } from './refusal';
 
 async function listsMembers(plan: Plan, table: Table, id: string): Promise<boolean> {
@@ -53,4 +54,12 @@ export async function planHistoryMove(
       }
     }
   }
+}
+
+/** The member's row goes with them, so the household they leave keeps a line of its own. */
+export async function planDeparture(plan: Plan, member: Row<'members'>, stamp: Stamp) {
+  const home = await plan.source.get('households', member.household_id);
+  if (!home) return;
+  const patch = addToTrail(home, { moved_out: [member.name, null] }, stamp);
+  plan.write('households', home.id, patch, { keepsVersion: true });
 }

@@ -7,12 +7,20 @@ import type { Stamp } from './plan';
 export interface TrailEntry {
   at: string;
   by: string;
-  /** Old and new value of each field. Both are null for a move. */
+  /**
+   * Old and new value of each field. Both are null for a move.
+   * `moved_out` and `distinct_from` are not fields, but events that no field records.
+   */
   changes: Record<string, [Value, Value]>;
 }
 
 export function readTrail(row: { trail?: Value }): TrailEntry[] {
   return typeof row.trail === 'string' ? (JSON.parse(row.trail) as TrailEntry[]) : [];
+}
+
+export function addToTrail(row: { trail?: Value }, changes: TrailEntry['changes'], stamp: Stamp) {
+  const entry: TrailEntry = { at: stamp.at, by: stamp.userId, changes };
+  return { trail: JSON.stringify([...readTrail(row), entry]) };
 }
 
 export function extendTrail(table: Table, row: Values, patch: Values, stamp: Stamp): Values {
@@ -24,7 +32,5 @@ export function extendTrail(table: Table, row: Values, patch: Values, stamp: Sta
     // Where a row came from may lie outside its new readers' scope.
     changes[field] = field === parent ? [null, null] : [before, after];
   }
-  if (Object.keys(changes).length === 0) return {};
-  const entry: TrailEntry = { at: stamp.at, by: stamp.userId, changes };
-  return { trail: JSON.stringify([...readTrail(row), entry]) };
+  return Object.keys(changes).length === 0 ? {} : addToTrail(row, changes, stamp);
 }

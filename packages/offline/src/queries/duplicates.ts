@@ -58,7 +58,7 @@ function readPeople(
     ),
   );
   return sql.all<Candidate>(
-    `select r.id, r.community_id, r.phone, r.created_at, ${OWN[table].columns},
+    `select r.id, r.community_id, r.phone, r.created_at, r.trail, ${OWN[table].columns},
       h.head_name, h.address,
       (select name from communities where id = r.community_id) as community,
       (select name from users where id = r.created_by) as registered_by

@@ -9,6 +9,7 @@ export interface FamilyEvent {
     | 'relocated'
     | 'memberAdded'
     | 'memberMoved'
+    | 'memberMovedOut'
     | Row<'members'>['presence']
     | 'requested'
     | 'noted'
@@ -24,6 +25,17 @@ export interface FamilyEvent {
   member?: string | null;
   note?: string;
   opens?: { screen: 'Member' | 'Request' | 'Training'; id: string };
+}
+
+function householdEvents(household: Row<'households'>): FamilyEvent[] {
+  const subject = household.head_name;
+  const events: FamilyEvent[] = [{ kind: 'registered', at: household.created_at, subject }];
+  for (const { at, changes } of readTrail(household)) {
+    const leaver = changes.moved_out?.[0];
+    if (changes.community_id) events.push({ kind: 'relocated', at, subject });
+    if (leaver) events.push({ kind: 'memberMovedOut', at, subject: String(leaver) });
+  }
+  return events;
 }
 
 function memberEvents(member: Row<'members'>): FamilyEvent[] {
@@ -83,11 +95,9 @@ export async function listFamilyHistory(sql: Reader, page: Page, id: string, tim
   const profile = await readHouseholdProfile(sql, id);
   if (!profile) return [];
   const { household, members } = profile;
-  const subject = household.head_name;
   const services = await listProfileServices(sql, undefined, 'household_id', id);
   const events: FamilyEvent[] = [
-    { kind: 'registered', at: household.created_at, subject },
-    ...readTrail(household).map(({ at }): FamilyEvent => ({ kind: 'relocated', at, subject })),
+    ...householdEvents(household),
     ...members.flatMap(memberEvents),
     ...(await requestEvents(sql, id)),
     ...services.map(

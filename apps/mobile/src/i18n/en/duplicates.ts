@@ -19,6 +19,12 @@ export const duplicates = {
       'Requests, services, groups and attendance move to the member you keep, and their blanks are filled from the other. This cannot be undone.',
   },
   merged: 'Records merged',
+  distinct: {
+    label: 'Not the same',
+    title: 'Are these two different?',
+    message: 'Both records stay as they are, and this pair is not listed again.',
+    done: 'Pair dismissed',
+  },
   warning: 'Already registered?',
   warningHint: 'Open a match to check. If this is someone else, save as usual.',
   deleted: {
@@ -52,6 +58,8 @@ export const duplicates = {
     deleted: 'Deleted',
     restored: 'Restored',
     changed: 'Changed',
+    merged: 'Merged into this record',
+    ofDuplicate: 'Duplicate record',
     empty: 'empty',
     masked: '••••',
     elsewhere: 'not on this device',

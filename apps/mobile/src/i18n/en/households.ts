@@ -51,6 +51,7 @@ export const households = {
     relocated: () => 'Moved to another community',
     memberAdded: (name: string) => `${name} was registered`,
     memberMoved: (name: string) => `${name} came from another household`,
+    memberMovedOut: (name: string) => `${name} moved to another household`,
     present: (name: string) => `${name} lives here again`,
     left: (name: string) => `${name} left`,
     deceased: (name: string) => `${name} died`,

@@ -1,6 +1,6 @@
 import { historyReply, type HistoryReply, type Mergeable } from '@ngo/domain';
 import { namesInHistory } from '@ngo/offline';
-import { Card, Loaded, Screen } from '@/components';
+import { Card, Loaded, Pill, Screen } from '@/components';
 import { formatMoment } from '@/format';
 import { useLocalQuery, useOnlineQuery } from '@/hooks';
 import type { ServerApi } from '@/hooks/useOnline';
@@ -17,20 +17,25 @@ export function FieldHistoryScreen() {
   const params = useParams('FieldHistory');
   const table = params.table === 'members' ? 'members' : 'households';
   const query = useOnlineQuery(fetchHistory, table, params.id);
-  return <Loaded query={query}>{(history) => <Entries table={table} history={history} />}</Loaded>;
+  return (
+    <Loaded query={query}>
+      {(history) => <Entries id={params.id} table={table} history={history} />}
+    </Loaded>
+  );
 }
 
-function Entries({ table, history }: { table: Mergeable; history: HistoryReply }) {
+function Entries({ id, table, history }: { id: string; table: Mergeable; history: HistoryReply }) {
   const query = useLocalQuery(namesInHistory, table, history);
   return (
     <Loaded query={query}>
       {(names) => (
         <Screen>
-          {history.entries.map(({ seq, user_id, at, changes }, index, all) => {
-            const isFirst = index === all.length - 1;
+          {history.entries.map(({ seq, row_id, user_id, at, changes }, index, all) => {
+            const isFirst = !all.slice(index + 1).some((older) => older.row_id === row_id);
             const lines = describeChanges(table, changes, names, isFirst);
             let event = isFirst ? text.registered : text.changed;
-            if (changes.deleted) event = changes.deleted[1] ? text.deleted : text.restored;
+            if (changes.merged_into) event = text.merged;
+            else if (changes.deleted) event = changes.deleted[1] ? text.deleted : text.restored;
             else if (lines.length === 0) return null;
             const who = user_id === 'server' ? text.automatic : (names[user_id] ?? text.someone);
             return (
@@ -38,6 +43,7 @@ function Entries({ table, history }: { table: Mergeable; history: HistoryReply }
                 key={seq}
                 title={who}
                 subtitle={`${event} · ${formatMoment(at)}`}
+                pill={row_id !== id && <Pill label={text.ofDuplicate} />}
                 lines={lines}
               />
             );

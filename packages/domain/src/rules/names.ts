@@ -1,0 +1,44 @@
+import { foldText } from '../input/text';
+
+/** The same for a name in any word order, and in the usual spellings of one sound. */
+export function nameKey(name: string): string {
+  const sounds = foldText(name)
+    .replaceAll('ee', 'i')
+    .replaceAll('oo', 'u')
+    .replaceAll('w', 'v')
+    .replaceAll('y', 'i')
+    .replace(/([bdgjkpst])h/g, '$1')
+    .replace(/(\p{L})h\b/gu, '$1')
+    .replace(/(\p{L})\1+/gu, '$1');
+  return (sounds.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).sort().join(' ');
+}
+
+/** One letter added, dropped or swapped with the next, or in a longer word replaced. */
+function isOneSlip(a: string, b: string) {
+  const length = Math.max(a.length, b.length);
+  if (length < 4) return false;
+  let at = 0;
+  while (at < length && a[at] === b[at]) at++;
+  const sameAfter = (inA: number, inB: number) => a.slice(at + inA) === b.slice(at + inB);
+  const swapped = a[at] === b[at + 1] && a[at + 1] === b[at] && sameAfter(2, 2);
+  return swapped || sameAfter(1, 0) || sameAfter(0, 1) || (length > 4 && sameAfter(1, 1));
+}
+
+/** Two that share a key are alike, if the `word` that it leaves out differs by at most a slip. */
+export interface Shape {
+  key: string;
+  word?: string;
+}
+
+export const fits = (a: Shape, b: Shape) =>
+  a.key === b.key && (!a.word || isOneSlip(a.word, b.word ?? ''));
+
+/** A `nameKey` whole, then with each word cut to its first letter, which tells Sita from Gita. */
+export function nameShapes(key: string): Shape[] {
+  if (!key) return [];
+  const cut = key.split(' ').map((word, at, words) => ({
+    key: `${words.filter((_, other) => other !== at).join(' ')}/${word[0]}`,
+    word,
+  }));
+  return [{ key }, ...cut];
+}
