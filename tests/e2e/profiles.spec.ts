@@ -116,7 +116,13 @@ test('a member moves with their history, and is marked as deceased', async ({
   await phone.choose('Deceased');
   await phone.tap('Save');
   await phone.see('Enter the date.');
-  await phone.fill({ Date: '2 Jan 2025' });
+  await phone.tap('Open calendar');
+  // The browser's own calendar is outside the page, so the day is set as the calendar would.
+  await phone.page.locator('input[type=date]').evaluate((input) => {
+    input.valueAsDate = new Date('2025-01-02');
+    input.dispatchEvent(new Event('change', { bubbles: true }));
+  });
+  await phone.page.keyboard.press('Escape');
   await phone.tap('Save');
   await phone.see('Deceased, 2 Jan 2025');
   await phone.row('Household of Gopal Rao').click();
@@ -124,6 +130,9 @@ test('a member moves with their history, and is marked as deceased', async ({
   await phone.tab('History');
   await phone.see('Meena Devi came from another household');
   await phone.see('Ration requested');
+  await phone.visit(`/home/household/${household_id}`);
+  await phone.tab('History');
+  await phone.see('Meena Devi moved to another household');
 
   await phone.setOffline(false);
   await expect

@@ -85,8 +85,7 @@ test('AC10 a future birth date disables saving, with an inline error', async ({
   await expect(phone.field('Name')).toHaveValue('Kiran');
   await phone.fill({ 'Birth date': '1999-01-01' });
   await phone.tap('Save');
-  await expect(phone.field('Birth date')).toHaveCount(0);
-  await openHousehold(phone);
+  await expect(phone.field('People: 2')).toBeVisible();
   await phone.row('Kiran').click();
   await phone.see('1 Jan 1999');
 });

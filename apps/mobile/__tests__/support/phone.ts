@@ -55,7 +55,7 @@ export const location = {
   requestForegroundPermissionsAsync: jest.fn(async () => ({
     status: phone.position ? 'granted' : 'denied',
   })),
-  getCurrentPositionAsync: async () => ({ coords: phone.position }),
+  getCurrentPositionAsync: async () => ({ coords: await phone.position }),
 };
 
 /** expo-sqlite's async API over real SQLite files. */

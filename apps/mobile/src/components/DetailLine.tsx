@@ -21,6 +21,7 @@ export function DetailLine(props: { label: string; value: ReactNode; cell?: bool
     <View
       style={[
         beside && [styles.beside, isControl && styles.middle],
+        roomy && !cell && styles.apart,
         cell && (roomy ? styles.wholeRow : styles.cell),
       ]}
     >
@@ -53,6 +54,7 @@ export function DetailLines({ lines }: { lines: Line[] }) {
 
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row', gap: space.sm },
+  apart: { marginVertical: space.xs },
   middle: { alignItems: 'center' },
   label: { width: '40%' },
   value: { flex: 1 },

@@ -8,6 +8,8 @@ import { Pinned, Text } from './Text';
 interface Props {
   name: string;
   subtitle?: string;
+  /** A button at the right. */
+  action?: ReactNode;
   /** Pills under the name. */
   children?: ReactNode;
 }
@@ -15,14 +17,14 @@ interface Props {
 const LONG_NAME = 24;
 
 /** The avatar sits beside the name, so that the tabs below keep their room on a small phone. */
-export function ProfileHeader({ name, subtitle, children }: Props) {
+export function ProfileHeader({ name, subtitle, action, children }: Props) {
   const styles = useStyles();
   const { wide, narrow, largeText } = useRoom();
   const variant = wide || name.length <= LONG_NAME ? 'title' : 'cardTitle';
   return (
     <View style={styles.band}>
-      <Row gap="lg" style={styles.header}>
-        <Avatar name={name} size={narrow || largeText ? 48 : 64} />
+      <Row gap="md" style={styles.header}>
+        {(wide || !largeText) && <Avatar name={name} size={narrow ? 48 : 64} />}
         <Fill style={styles.text}>
           <Pinned>
             <Text role="heading" aria-level={2} variant={variant} numberOfLines={3}>
@@ -36,6 +38,7 @@ export function ProfileHeader({ name, subtitle, children }: Props) {
             {children && <Row wrap>{children}</Row>}
           </Pinned>
         </Fill>
+        {action}
       </Row>
     </View>
   );

@@ -72,5 +72,5 @@ const useStyles = makeStyles((colors) => ({
   anchor: column,
   footerBar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
   footer: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
-  wideFooter: { alignItems: 'flex-end' },
+  wideFooter: { alignItems: 'flex-start' },
 }));

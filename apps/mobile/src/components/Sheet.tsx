@@ -14,7 +14,7 @@ import { column, makeStyles, radius, space, useRoom } from '@/theme';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './layout';
 import { keyboardWhileScrolling } from './Screen';
-import { Pinned, Text } from './Text';
+import { GrowthLimit, Pinned, Text } from './Text';
 
 interface Props {
   title: string;
@@ -56,17 +56,20 @@ export function Sheet({ title, visible, onClose, kind = 'content', children }: P
             </Fill>
             <IconButton icon="close" color="muted" label={t.common.close} onPress={onClose} />
           </Row>
-          {kind === 'list' ? (
-            children
-          ) : (
-            <ScrollView
-              {...keyboardWhileScrolling}
-              tabIndex={Platform.OS === 'web' ? 0 : undefined}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
+          {/* A sheet may be opened from a pinned bar, whose limit is not its own. */}
+          <GrowthLimit value={undefined}>
+            {kind === 'list' ? (
+              children
+            ) : (
+              <ScrollView
+                {...keyboardWhileScrolling}
+                tabIndex={Platform.OS === 'web' ? 0 : undefined}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </GrowthLimit>
           <View style={{ height: insets.bottom }} />
         </View>
       </KeyboardAvoidingView>
@@ -84,7 +87,7 @@ const useStyles = makeStyles((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.card,
+    backgroundColor: colors.page,
   },
   floating: { marginBottom: space.xxl, borderRadius: radius.sheet },
   tall: { flexGrow: 1, maxHeight: 680 },

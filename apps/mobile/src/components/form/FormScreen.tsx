@@ -52,12 +52,20 @@ interface Props extends SubmitProps {
 }
 
 export function FormScreen({ children, ...submit }: Props) {
-  const screen = <Screen footer={<SubmitBar {...submit} />}>{children}</Screen>;
+  const { wide } = useRoom();
+  const screen = (
+    <Screen footer={<SubmitBar {...submit} />}>
+      <Stack gap="lg" style={wide && styles.fields}>
+        {children}
+      </Stack>
+    </Screen>
+  );
   const { opening } = submit.form;
   return opening ? <Loaded query={opening}>{() => screen}</Loaded> : screen;
 }
 
 const styles = StyleSheet.create({
+  fields: { maxWidth: 560 },
   buttons: { alignItems: 'stretch' },
   button: { flexGrow: 1, flexShrink: 1 },
   main: { flexShrink: 0 },

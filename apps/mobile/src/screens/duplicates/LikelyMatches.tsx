@@ -13,12 +13,15 @@ const TYPING_PAUSE_MS = 300;
 
 interface Props<Values extends FieldValues, Output> {
   table: Mergeable;
+  /** Each warning goes under the field that causes it, where the person typing is looking. */
+  of: 'name' | 'numbers';
   control: Control<Values, unknown, Output>;
 }
 
 /** For the form of a new household or member. It warns, and never blocks. */
 export function LikelyMatches<Values extends FieldValues, Output>({
   table,
+  of,
   control,
 }: Props<Values, Output>) {
   const { push } = useAppNavigation();
@@ -43,7 +46,8 @@ export function LikelyMatches<Values extends FieldValues, Output>({
     id_number: clean('id_number'),
     birth_date: clean('birth_date'),
   };
-  const { data: matches } = useLocalQuery(findLikelyMatches, table, person);
+  const { data } = useLocalQuery(findLikelyMatches, table, person);
+  const matches = data?.filter(({ by }) => (by === 'name') === (of === 'name'));
   if (!matches?.length) return null;
   return (
     <Notice tone="warning" title={text.warning} message={text.warningHint}>

@@ -3,7 +3,6 @@ import { Card, PointsMap, Screen } from '@/components';
 import { formatDay } from '@/format';
 import { useSession } from '@/hooks';
 import { t } from '@/i18n';
-import { CallButton } from './CallButton';
 import { MoveButton } from './MoveButton';
 
 const text = t.households;
@@ -13,7 +12,6 @@ export function HouseholdDetails({ household, community }: HouseholdProfile) {
   const { lat, lng, gps_accuracy_m: accuracy } = household;
   return (
     <Screen>
-      <CallButton phone={household.phone} />
       <Card
         lines={[
           [text.head, household.head_name],

@@ -23,9 +23,10 @@ export function HouseholdFormScreen() {
     <FormScreen form={form}>
       {!id && <CommunityField control={control} />}
       <TextField control={control} name="head_name" kind="name" label={text.head} />
+      {!id && <LikelyMatches table="households" of="name" control={control} />}
       <TextField control={control} name="address" label={text.address} optional />
       <TextField control={control} name="phone" kind="phone" label={text.phone} optional />
-      {!id && <LikelyMatches table="households" control={control} />}
+      {!id && <LikelyMatches table="households" of="numbers" control={control} />}
       <LocationField form={form} label={text.location} />
       <ChoiceField
         control={control}

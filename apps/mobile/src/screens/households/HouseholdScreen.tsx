@@ -3,6 +3,7 @@ import { Loaded, ProfileHeader, Screen, TopTabs, UnsentMark } from '@/components
 import { useLocalQuery } from '@/hooks';
 import { t } from '@/i18n';
 import { useParams } from '@/navigation';
+import { CallButton } from './CallButton';
 import { HistoryTab } from './HistoryTab';
 import { HouseholdDetails } from './HouseholdDetails';
 import { MembersTab } from './MembersTab';
@@ -24,6 +25,7 @@ export function HouseholdScreen() {
             <Screen scroll={false}>
               <ProfileHeader
                 name={household.head_name}
+                action={<CallButton phone={household.phone} />}
                 subtitle={[household.address, community?.name].filter(Boolean).join(' · ')}
               >
                 <UnsentMark row={household} />

@@ -1,7 +1,7 @@
 import { includesHead, summarizeHousehold } from '@ngo/domain';
 import type { HouseholdProfile } from '@ngo/offline';
 import { StyleSheet, View } from 'react-native';
-import { AddButton, Button, Card, EmptyState, MenuGroup, Row, Screen, Text } from '@/components';
+import { AddButton, Button, Card, EmptyState, MenuGroup, Screen, Text } from '@/components';
 import { useNow } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
@@ -16,7 +16,7 @@ function Summary({ members }: Pick<HouseholdProfile, 'members'>) {
   const width = wide ? '20%' : largeText ? '100%' : '33.3%';
   return (
     <Card>
-      <Row wrap style={styles.figures}>
+      <View style={styles.figures}>
         {(Object.keys(summary) as (keyof typeof summary)[]).map((kind) => (
           <View
             key={kind}
@@ -33,7 +33,7 @@ function Summary({ members }: Pick<HouseholdProfile, 'members'>) {
             </Text>
           </View>
         ))}
-      </Row>
+      </View>
     </Card>
   );
 }
@@ -70,6 +70,6 @@ export function MembersTab({ household, members }: HouseholdProfile) {
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-start', columnGap: 0 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   inLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
 });

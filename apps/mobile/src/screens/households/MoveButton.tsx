@@ -1,6 +1,6 @@
 import type { Editor } from '@ngo/offline';
 import { useState } from 'react';
-import { Button, toast, useConfirm } from '@/components';
+import { ActionRow, toast, useConfirm } from '@/components';
 import { PickerSheet, type PickerOption } from '@/components/form';
 import type { PickerSource } from '@/components/form/PickerSheet';
 import { useAction, useSession } from '@/hooks';
@@ -28,11 +28,10 @@ export function MoveButton<Args extends unknown[]>(props: Props<Args>) {
   });
   return (
     <>
-      <Button
-        variant="tonal"
-        icon="home-export-outline"
-        label={words.label}
-        onPress={() => setPicking(true)}
+      <ActionRow
+        actions={[
+          { icon: 'home-export-outline', label: words.label, onPress: () => setPicking(true) },
+        ]}
       />
       {picking && (
         <PickerSheet<Args, PickerOption>

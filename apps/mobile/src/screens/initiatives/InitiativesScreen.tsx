@@ -2,7 +2,7 @@ import { listInitiatives, type InitiativeProgress } from '@ngo/offline';
 import {
   AddButton,
   Card,
-  DetailLine,
+  DetailLines,
   EmptyState,
   PagedList,
   Pill,
@@ -39,8 +39,12 @@ function InitiativeCard({ initiative }: { initiative: InitiativeProgress }) {
         {target > 0 ? text.progress(reach.members, target, percent) : text.noTarget(reach.members)}
       </Text>
       {target > 0 && <ProgressBar label={text.progressOf(name)} value={percent / 100} />}
-      <DetailLine label={text.reach.households} value={reach.households.toLocaleString()} />
-      <DetailLine label={text.reach.guests} value={reach.guests.toLocaleString()} />
+      <DetailLines
+        lines={[
+          [text.reach.households, reach.households.toLocaleString()],
+          [text.reach.guests, reach.guests.toLocaleString()],
+        ]}
+      />
     </Card>
   );
 }

@@ -21,6 +21,12 @@ export function MaskedId({ number }: { number: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    maxWidth: '100%',
+    marginVertical: -space.md,
+  },
   number: { flexShrink: 1 },
 });

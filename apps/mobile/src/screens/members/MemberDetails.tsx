@@ -1,10 +1,9 @@
 import { otherHouseholdOptions, type MemberProfile } from '@ngo/offline';
-import { Button, Card, MenuGroup, MenuRow, Screen, SectionHeading } from '@/components';
+import { ActionRow, Card, MenuGroup, MenuRow, Screen, SectionHeading } from '@/components';
 import { formatDay } from '@/format';
 import { useNow } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
-import { CallButton } from '../households/CallButton';
 import { MoveButton } from '../households/MoveButton';
 import { describeAge } from './describeMember';
 import { MaskedId } from './MaskedId';
@@ -19,7 +18,6 @@ export function MemberDetails({ member, household, community, relatives, groups 
   const since = presence_date ? `, ${formatDay(presence_date)}` : '';
   return (
     <Screen>
-      <CallButton phone={member.phone} />
       <Card
         lines={[
           [text.gender, text.genders[member.gender]],
@@ -65,11 +63,14 @@ export function MemberDetails({ member, household, community, relatives, groups 
         args={[household.id]}
         move={(editor, household_id) => editor.save('members', { household_id }, member)}
       />
-      <Button
-        variant="tonal"
-        icon="account-clock-outline"
-        label={presence === 'present' ? text.markGone : text.changePresence}
-        onPress={() => push('MemberPresence', { id: member.id })}
+      <ActionRow
+        actions={[
+          {
+            icon: 'account-clock-outline',
+            label: presence === 'present' ? text.markGone : text.changePresence,
+            onPress: () => push('MemberPresence', { id: member.id }),
+          },
+        ]}
       />
     </Screen>
   );

@@ -63,6 +63,7 @@ function MemberForm({
         kind="name"
         label={text.name}
       />
+      {!id && <LikelyMatches table="members" of="name" control={control} />}
       <ChoiceField
         control={control}
         name="gender"
@@ -83,7 +84,7 @@ function MemberForm({
       <TextField control={control} name="relation" label={text.relation} optional />
       <TextField control={control} name="id_number" kind="code" label={text.idNumber} optional />
       <TextField control={control} name="phone" kind="phone" label={t.households.phone} optional />
-      {!id && <LikelyMatches table="members" control={control} />}
+      {!id && <LikelyMatches table="members" of="numbers" control={control} />}
       <SwitchField control={control} name="disability" label={text.disability} />
       <SwitchField control={control} name="is_beneficiary" label={text.beneficiary} />
     </FormScreen>

@@ -3,6 +3,7 @@ import { Loaded, Pill, ProfileHeader, Screen, TopTabs, UnsentMark } from '@/comp
 import { useLocalQuery, useNow } from '@/hooks';
 import { t } from '@/i18n';
 import { useParams } from '@/navigation';
+import { CallButton } from '../households/CallButton';
 import { ProfileActions } from '../households/ProfileActions';
 import { serviceTabs } from '../households/serviceTabs';
 import { describeMember } from './describeMember';
@@ -23,7 +24,11 @@ export function MemberScreen() {
           const { member } = profile;
           return (
             <Screen scroll={false}>
-              <ProfileHeader name={member.name} subtitle={describeMember(member, today)}>
+              <ProfileHeader
+                name={member.name}
+                subtitle={describeMember(member, today)}
+                action={<CallButton phone={member.phone} />}
+              >
                 {member.is_beneficiary && <Pill label={text.beneficiary} tone="success" />}
                 {member.disability && <Pill label={text.disabilityMark} tone="info" />}
                 <UnsentMark row={member} />

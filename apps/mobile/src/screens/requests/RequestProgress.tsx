@@ -1,7 +1,7 @@
 import { MINUTE, isFinal, timeInStatuses, type RequestStatus } from '@ngo/domain';
 import type { RequestTimeline } from '@ngo/offline';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { Card, DetailLine, ProgressBar } from '@/components';
+import { Card, DetailLines, ProgressBar } from '@/components';
 import { useNow } from '@/hooks';
 import { t } from '@/i18n';
 import { StatusPill, statusTones } from './RequestPills';
@@ -26,9 +26,9 @@ export function RequestProgress({ timeline: { request, updates } }: { timeline: 
         value={shareDone(status, spent.has('in_progress'))}
         color={statusTones[status]}
       />
-      {[...spent].map(([had, span]) => (
-        <DetailLine key={had} label={text.timeIn(text.statuses[had])} value={formatSpan(span)} />
-      ))}
+      <DetailLines
+        lines={[...spent].map(([had, span]) => [text.timeIn(text.statuses[had]), formatSpan(span)])}
+      />
     </Card>
   );
 }
