@@ -84,7 +84,7 @@ test('registering offline warns of a likely match, opens it, and still saves', a
   await phone.tab('Communities');
   await phone.row('North Ward').click();
   await phone.tap('Add household');
-  await phone.fill({ 'Head of household': 'Devi Aasha' });
+  await phone.fill({ 'Head of household': 'Dvei Aasha' });
   await phone.see('Similar name · Well Road · North Ward');
   await phone.field(/^Phone/).fill('097123 45678');
   await phone.see('Same phone · Well Road · North Ward');

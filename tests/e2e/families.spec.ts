@@ -50,6 +50,8 @@ test('a family is found offline by head, member, phone, ID number or address', a
     ['ab123456', [/Rivera/]],
     ['९७१ २३४', [/राम थापा/]],
     ['mill lane', [/Rivera/]],
+    ['lucia mill lane', [/Matching members.*Lucía Rivera/]],
+    ['sita mill lane', []],
     ["%' or 1", []],
   ]) {
     await phone.fill({ 'Search families': typed });

@@ -42,3 +42,30 @@ export function nameShapes(key: string): Shape[] {
   }));
   return [{ key }, ...cut];
 }
+
+/** Those of some `nameKey`s that are `key`, or one slip from it. */
+export function keysLike(key: string, keys: Iterable<string>): string[] {
+  const own = nameShapes(key);
+  return [...keys].filter(
+    (other) =>
+      Math.abs(other.length - key.length) <= 1 &&
+      nameShapes(other).some((shape) => own.some((mine) => fits(mine, shape))),
+  );
+}
+
+/** Those of some different `nameKey`s that are one slip from another of them. */
+export function keysWithASlip(keys: Iterable<string>): Set<string> {
+  const earlier = new Map<string, { whole: string; shape: Shape }[]>();
+  const slipped = new Set<string>();
+  for (const whole of keys) {
+    for (const shape of nameShapes(whole).slice(1)) {
+      const alike = earlier.get(shape.key) ?? [];
+      for (const other of alike) {
+        if (other.whole !== whole && fits(shape, other.shape)) slipped.add(whole).add(other.whole);
+      }
+      alike.push({ whole, shape });
+      earlier.set(shape.key, alike);
+    }
+  }
+  return slipped;
+}

@@ -1,5 +1,7 @@
 import {
   idNumberKey,
+  keysLike,
+  keysWithASlip,
   likelyMatches,
   likelyPairs,
   nameKey,
@@ -92,7 +94,8 @@ export async function findLikelyMatches(sql: Reader, table: Mergeable, person: P
   const { name, phone, id_number, community_id } = person;
   const locals = name ? await readNamesakes(sql, table, community_id) : null;
   const keys = { phone: phone && phoneKey(phone), id_number: id_number && idNumberKey(id_number) };
-  const namesakes = locals?.get(nameKey(name)) ?? [];
+  const alike = keysLike(nameKey(name), locals?.keys() ?? []);
+  const namesakes = alike.flatMap((key) => locals?.get(key) ?? []);
   const people = await readPeople(sql, table, namesakes, (field) => where('?', keys[field]));
   return likelyMatches(person, people).slice(0, 3);
 }
@@ -104,8 +107,11 @@ export async function listLikelyPairs(
   table: Mergeable,
   communityId: string,
 ) {
-  const byName = [...(await readNamesakes(sql, table, communityId)).values()];
-  const namesakes = byName.filter((rowids) => rowids.length > 1).flat();
+  const byName = await readNamesakes(sql, table, communityId);
+  const slipped = keysWithASlip(byName.keys());
+  const namesakes = [...byName].flatMap(([key, rowids]) =>
+    rowids.length > 1 || slipped.has(key) ? rowids : [],
+  );
   const people = await readPeople(sql, table, namesakes, (field) =>
     where(
       `select ${NUMBER_KEYS[field]('local')} from ${table} local

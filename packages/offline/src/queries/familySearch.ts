@@ -16,28 +16,46 @@ export interface FamilySearch {
 const LIVING_HERE = `from members
   where household_id = r.id and deleted = 0 and presence = 'present'`;
 
-/** Households found by their own details or by a member's. */
-export async function familyMatches(sql: Reader, text: string) {
-  if (searchTerms(text).length === 0) return null;
-  const own = await rareMatches(sql, 'households', 'rowid', text);
-  const members = own && (await rareMatches(sql, 'members', 'rowid', text));
-  const theirs = 'from members m where m.deleted = 0 and';
-  if (!own || !members) {
-    const member = allOf(where('m.household_id = r.id'), matches(text, 'm.search'));
-    return anyOf(matches(text), within(`exists (select 1 ${theirs} `, member));
-  }
+const A_MEMBER = 'from members m where m.deleted = 0 and';
+
+function hasWord(word: string) {
+  const member = allOf(where('m.household_id = r.id'), matches(word, 'm.search'));
+  return anyOf(matches(word), within(`exists (select 1 ${A_MEMBER} `, member));
+}
+
+/** The same as `hasWord`, without a walk over households. Null when the word is common. */
+async function hasRareWord(sql: Reader, word: string) {
+  const own = await rareMatches(sql, 'households', 'rowid', word);
+  const members = own && (await rareMatches(sql, 'members', 'rowid', word));
+  if (!own || !members) return null;
   return where(
     `r.rowid in (${own.sql} union all
       select (select rowid from households where id = m.household_id)
-      ${theirs} m.rowid in (${members.sql}))`,
+      ${A_MEMBER} m.rowid in (${members.sql}))`,
     ...own.params,
     ...members.params,
   );
 }
 
+/** Households with each word in their own details or in a member's. */
+export async function familyMatches(sql: Reader, text: string) {
+  const words = searchTerms(text).sort((a, b) => b.length - a.length);
+  if (words.length === 0) return null;
+  for (const word of words) {
+    const few = await hasRareWord(sql, word);
+    if (few) return allOf(few, ...words.filter((other) => other !== word).map(hasWord));
+  }
+  return allOf(...words.map(hasWord));
+}
+
+/** Those who have every word, or a word that their household lacks. */
 function matchingMembers(sql: Reader, householdIds: string[], text: string) {
   const inPage = where(`r.household_id ${IN_LIST}`, JSON.stringify(householdIds));
-  return selectRows(sql, 'members', { where: allOf(inPage, matches(text)) });
+  const household = '(select search from households where id = r.household_id)';
+  const addsAWord = searchTerms(text).map((word) =>
+    allOf(matches(word), within('not (', matches(word, household))),
+  );
+  return selectRows(sql, 'members', { where: allOf(inPage, anyOf(matches(text), ...addsAWord)) });
 }
 
 /** Households by head's name, each with the names of its members that the text found. */
