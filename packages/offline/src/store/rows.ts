@@ -13,7 +13,7 @@ import type { Sql } from '../ports';
 import { searchColumn } from './searchText';
 import type { Reader } from './store';
 
-const ROWS_A_STATEMENT = 250;
+const ROWS_A_STATEMENT = 200;
 
 /** SQL for "is one of", with the list given as one JSON parameter. */
 export const IN_LIST = 'in (select value from json_each(?))';
@@ -24,21 +24,17 @@ export async function putColumns(sql: Sql, table: string, columns: Columns) {
   const names = filled.map(([name]) => name);
   const cells = filled.map(([, column]) => column);
   const count = cells[0]?.length ?? 0;
-  const head = `insert or replace into "${table}" ("${names.join('","')}") values `;
-  const slots = `(${names.map(() => '?').join()})`;
-  for (let start = 0; start < count; start += ROWS_A_STATEMENT) {
-    const end = Math.min(count, start + ROWS_A_STATEMENT);
-    const params: Cell[] = [];
-    for (let row = start; row < end; row++) {
-      for (const column of cells) params.push(column[row] ?? null);
+  const size = Math.min(count, ROWS_A_STATEMENT);
+  const slots = Array(size).fill(`(${names.map(() => '?').join()})`);
+  const statement = `insert or replace into "${table}" ("${names.join('","')}") values ${slots.join()}`;
+  for (let done = 0; done < count; done += size) {
+    // The last call repeats a few rows, so that one prepared statement serves them all.
+    const start = Math.min(done, count - size);
+    const params = new Array<Cell>(size * cells.length);
+    for (let row = start, at = 0; row < start + size; row++) {
+      for (const column of cells) params[at++] = column[row] ?? null;
     }
-    await sql.run(
-      head +
-        Array(end - start)
-          .fill(slots)
-          .join(),
-      params,
-    );
+    await sql.run(statement, params);
   }
 }
 
