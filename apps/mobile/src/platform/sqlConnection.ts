@@ -2,8 +2,6 @@ import { openDatabaseAsync, type SQLiteBindValue, type SQLiteStatement } from 'e
 
 type Params = readonly SQLiteBindValue[];
 
-/** With SQLite's default of 2 MiB, a large organization's indexes are read again and again. */
-const CACHE_KIB = 32 * 1024;
 /** Preparing and finalizing are a native call each, so the latest statements stay prepared. */
 const KEPT_STATEMENTS = 100;
 
@@ -14,7 +12,7 @@ const finalize = (statement: SQLiteStatement) => statement.finalizeAsync().catch
 export async function connect(file: string, pragmas: string) {
   const database = await openDatabaseAsync(file, { useNewConnection: true });
   try {
-    await database.execAsync(`${pragmas} PRAGMA cache_size = -${CACHE_KIB};`);
+    await database.execAsync(pragmas);
   } catch (error) {
     await database.closeAsync();
     throw error;

@@ -1,5 +1,6 @@
 import { TABLES } from '@ngo/domain';
 import type { Sql } from '../ports';
+import { FILLING_CACHE, READING_CACHE } from './pageCache';
 
 // Sorting all rows into an index once is several times quicker than keeping it up row by row.
 
@@ -11,11 +12,13 @@ export async function shelveIndexes(sql: Sql) {
     [...TABLES],
   );
   const shelved = await sql.all<{ name: string }>('select name from shelved_indexes');
-  await sql.exec(shelved.map(({ name }) => `drop index if exists "${name}"`).join(';'));
+  const drops = shelved.map(({ name }) => `drop index "${name}"`);
+  await sql.exec([...drops, FILLING_CACHE].join(';'));
 }
 
 export async function rebuildIndexes(sql: Sql) {
   const shelved = await sql.all<{ sql: string }>('select sql from shelved_indexes');
   if (shelved.length === 0) return;
-  await sql.exec([...shelved.map((index) => index.sql), 'delete from shelved_indexes'].join(';'));
+  const builds = shelved.map((index) => index.sql);
+  await sql.exec([...builds, 'delete from shelved_indexes', READING_CACHE].join(';'));
 }

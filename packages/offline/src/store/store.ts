@@ -4,9 +4,10 @@ import { first } from './migrations/001-first';
 import { authSubject } from './migrations/002-auth-subject';
 import { largeOutbox } from './migrations/003-large-outbox';
 import { shelvedIndexes } from './migrations/004-shelved-indexes';
-import { rebuildIndexes } from './shelvedIndexes';
 import { sealedJournal } from './migrations/005-sealed-journal';
 import { screenIndexes } from './migrations/006-screen-indexes';
+import { READING_CACHE } from './pageCache';
+import { rebuildIndexes } from './shelvedIndexes';
 
 const MIGRATIONS = [first, authSubject, largeOutbox, shelvedIndexes, sealedJournal, screenIndexes];
 
@@ -24,6 +25,7 @@ export class Store {
   static async open(sql: Sql, migrations = MIGRATIONS): Promise<Store> {
     const store = new Store(sql);
     try {
+      await sql.exec(READING_CACHE);
       await store.write(async () => {
         const [row] = await sql.all<{ user_version: number }>('pragma user_version');
         const applied = row?.user_version ?? 0;
