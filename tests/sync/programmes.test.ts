@@ -1,4 +1,4 @@
-import { listDonors, saveServiceType } from '@ngo/offline';
+import { funderReport, listDonors, saveServiceType } from '@ngo/offline';
 import { expect, test } from 'vitest';
 import { startWorld, syncAll } from './support';
 
@@ -72,4 +72,17 @@ test('a service type cannot take the name of another, in any case', async () => 
   await expect(save('food ration', check)).rejects.toMatchObject({ field: 'name' });
   await save('Food Ration', ration);
   expect((await admin.find('service_types', ration.id)).name).toBe('Food Ration');
+});
+
+test('a guest counts once, whatever the case and accents of their name', async () => {
+  const { admin, north } = await startWorld();
+  const values = { title: 'Hygiene', community_id: north, start: TODAY, end: TODAY };
+  const training_id = await admin.create('trainings', values);
+  const session_id = await admin.create('sessions', { training_id, date: TODAY });
+  for (const guest_name of ['Émile', 'emile', 'Ольга', 'ольга']) {
+    await admin.create('attendance', { session_id, guest_name });
+  }
+  const filter = { initiativeId: null, period: { from: TODAY, to: TODAY } };
+  const { total } = await admin.workspace.store.read((sql) => funderReport(sql, filter));
+  expect(total.guests).toBe(2);
 });

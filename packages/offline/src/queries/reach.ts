@@ -1,3 +1,4 @@
+import { foldText } from '@ngo/domain';
 import type { Reader } from '../store/store';
 import { allOf, where } from './select';
 
@@ -39,7 +40,7 @@ function readWork(sql: Reader, { initiativeId, period }: ReachFilter) {
     from service_records where deleted = 0 and ${condition} group by initiative_id, community_id
     union all
     select t.initiative_id, t.community_id, 0, null, ${lines('a.member_id')},
-      ${lines('t.community_id || lower(a.guest_name)')}
+      ${lines('t.community_id || a.guest_name')}
     from trainings t
     cross join sessions s on s.training_id = t.id and s.deleted = 0
     cross join attendance a on a.session_id = s.id and a.deleted = 0
@@ -49,16 +50,16 @@ function readWork(sql: Reader, { initiativeId, period }: ReachFilter) {
 }
 
 function tally(work: Work[]): Reach {
-  const distinct = (kind: Reached) => {
+  const distinct = (kind: Reached, keyOf = (one: string) => one) => {
     const seen = new Set<string>();
-    for (const part of work) for (const one of part[kind]?.split('\n') ?? []) seen.add(one);
+    for (const part of work) for (const one of part[kind]?.split('\n') ?? []) seen.add(keyOf(one));
     return seen.size;
   };
   return {
     services: work.reduce((sum, { services }) => sum + services, 0),
     households: distinct('households'),
     members: distinct('members'),
-    guests: distinct('guests'),
+    guests: distinct('guests', foldText),
   };
 }
 
