@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import { expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { expect, test, vi } from 'vitest';
 import { refusal, upsert } from './support/client';
 import { startOrganization } from './support/server';
 
@@ -20,6 +21,32 @@ test('an operation that is sent again, even at once, happens once', async () => 
   expect((await admin.pull()).households).toMatchObject([
     { id: op.row_id, version: 1, created_by: worker.id },
   ]);
+});
+
+test('pushes that arrive together share a commit, each under its own user', async () => {
+  const { context, worker, admin, north, south } = await startOrganization();
+  const commits = vi.spyOn(context.feed, 'publish');
+  const op = household(south);
+  const replies = await Promise.all([
+    worker.push(op),
+    admin.push(op),
+    ...Array.from({ length: 20 }, () => worker.push(household(north))),
+  ]);
+  expect(reasons(replies.flat())).toEqual(['out_of_scope', ...Array(21).fill('accepted')]);
+  expect(commits.mock.calls.length).toBeLessThan(21);
+  expect((await worker.pull()).households).toMatchObject(Array(20).fill({ created_by: worker.id }));
+});
+
+test('a push that breaks its commit fails alone', async () => {
+  const { context, worker, north } = await startOrganization();
+  await sql`alter table households rename column phone to lost`.execute(context.db);
+  const group = () => upsert('groups', { community_id: north, name: 'Savings' });
+  const ops = [group(), group(), household(north), group(), group()];
+  const replies = await Promise.all(
+    ops.map((op) => worker.call('POST', '/sync/push', { ops: [op] })),
+  );
+  expect(replies.map(({ status }) => status)).toEqual([200, 200, 500, 200, 200]);
+  expect((await worker.pull()).groups).toHaveLength(4);
 });
 
 test('a stale version is rejected with both values', async () => {

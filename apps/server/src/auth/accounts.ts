@@ -1,4 +1,5 @@
 import { fromStored, type Row } from '@ngo/domain';
+import { reusable } from '../database/reusable';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/apiError';
 import type { Caller } from '../http/caller';
@@ -8,16 +9,21 @@ export interface Account extends Caller {
   passwordSetAt: number;
 }
 
-export async function findAccount(db: Database, by: 'email' | 'user_id', value: string) {
-  const row = await db
-    .selectFrom('accounts')
-    .innerJoin('users', (join) =>
-      join.onRef('users.org_id', '=', 'accounts.org_id').onRef('users.id', '=', 'user_id'),
-    )
-    .selectAll('users')
-    .select(['accounts.password_hash', 'accounts.password_set_at'])
-    .where(`accounts.${by}`, '=', value)
-    .executeTakeFirst();
+const accountBy = (column: 'email' | 'user_id') =>
+  reusable((db, value: string) =>
+    db
+      .selectFrom('accounts')
+      .innerJoin('users', (join) =>
+        join.onRef('users.org_id', '=', 'accounts.org_id').onRef('users.id', '=', 'user_id'),
+      )
+      .selectAll('users')
+      .select(['accounts.password_hash', 'accounts.password_set_at'])
+      .where(`accounts.${column}`, '=', value),
+  );
+const selectAccount = { email: accountBy('email'), user_id: accountBy('user_id') };
+
+export async function findAccount(db: Database, by: keyof typeof selectAccount, value: string) {
+  const [row] = await selectAccount[by](db, value);
   if (!row) return undefined;
   return {
     orgId: row.org_id,

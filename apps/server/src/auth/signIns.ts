@@ -1,6 +1,11 @@
+import { reusable } from '../database/reusable';
 import { findAccount, requireActive, storePushToken } from './accounts';
 import type { AuthContext } from './authContext';
 import { issueTokens, readToken, unauthorized, type SignIn, type TokenKind } from './tokens';
+
+const selectSignIn = reusable((db, id: string) =>
+  db.selectFrom('sign_ins').select(['generation', 'revoked']).where('id', '=', id),
+);
 
 export function startSignIn(context: AuthContext, userId: string, passwordSetAt: number) {
   return issueTokens(context, { id: context.newId(), userId, generation: 0, passwordSetAt });
@@ -14,11 +19,7 @@ export async function identify(context: AuthContext, kind: TokenKind, token: str
   const signIn = await readToken(context, kind, token);
   const account = signIn && (await findAccount(context.db, 'user_id', signIn.userId));
   if (!account || signIn.passwordSetAt < account.passwordSetAt) throw unauthorized();
-  const stored = await context.db
-    .selectFrom('sign_ins')
-    .select(['generation', 'revoked'])
-    .where('id', '=', signIn.id)
-    .executeTakeFirst();
+  const [stored] = await selectSignIn(context.db, signIn.id);
   const isReplaced = kind === 'refresh' && signIn.generation < (stored?.generation ?? 0);
   if (stored?.revoked || isReplaced) throw unauthorized();
   return { account, signIn };

@@ -3,9 +3,10 @@ import { OperatorError } from '../operatorError';
 import { first } from './migrations/001-first';
 import { authSubject } from './migrations/002-auth-subject';
 import { mergedIndex } from './migrations/003-merged-index';
+import { grantsIndex } from './migrations/004-grants-index';
 import type { Database } from './schema';
 
-const MIGRATIONS = [first, authSubject, mergedIndex];
+const MIGRATIONS = [first, authSubject, mergedIndex, grantsIndex];
 const MIGRATION_LOCK = 4_000_001;
 
 export function requireKnownVersion(version: number) {

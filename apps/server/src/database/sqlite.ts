@@ -10,6 +10,8 @@ export function sqliteDialect(file: string) {
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  // In a longer log a busy page is written many times, and copied to the database once.
+  database.pragma('wal_autocheckpoint = 8000');
   database.pragma('cache_size = -65536');
 
   const statements = new Map<string, Sqlite.Statement<unknown[]>>();

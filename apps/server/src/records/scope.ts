@@ -1,4 +1,5 @@
 import { fromStored, type Actor, type Scope } from '@ngo/domain';
+import { reusable } from '../database/reusable';
 import type { Database } from '../database/schema';
 import type { Caller } from '../http/caller';
 
@@ -8,15 +9,22 @@ export interface Grant {
   seq: number;
 }
 
-export async function readGrants(db: Database, { orgId, user }: Caller): Promise<Grant[]> {
-  const rows = await db
+const selectGrants = reusable((db, orgId: string, userId: string) =>
+  db
     .selectFrom('community_assignments')
     .select(['community_id', 'seq'])
     .where('org_id', '=', orgId)
-    .where('user_id', '=', user.id)
+    .where('user_id', '=', userId)
     .where('deleted', '=', 0)
-    .orderBy('community_id')
-    .execute();
+    .orderBy('community_id'),
+);
+
+const selectOrganization = reusable((db, orgId: string) =>
+  db.selectFrom('organizations').selectAll().where('org_id', '=', orgId),
+);
+
+export async function readGrants(db: Database, { orgId, user }: Caller): Promise<Grant[]> {
+  const rows = await selectGrants(db, orgId, user.id);
   return rows.map((row) => ({ community: row.community_id as string, seq: row.seq }));
 }
 
@@ -27,11 +35,8 @@ export async function readActor(db: Database, caller: Caller): Promise<Actor> {
 }
 
 export async function describeScope(db: Database, caller: Caller, grants: Grant[]): Promise<Scope> {
-  const organization = await db
-    .selectFrom('organizations')
-    .selectAll()
-    .where('org_id', '=', caller.orgId)
-    .executeTakeFirstOrThrow();
+  const [organization] = await selectOrganization(db, caller.orgId);
+  if (!organization) throw new Error('A user has no organization.');
   return {
     user: { ...caller.user, org_id: caller.orgId },
     organization: fromStored('organizations', organization),

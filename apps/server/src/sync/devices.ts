@@ -1,10 +1,15 @@
 import { MINUTE, toTimestamp, type pullQuery } from '@ngo/domain';
 import type * as z from 'zod';
 import type { Context } from '../context';
+import { reusable } from '../database/reusable';
 import type { Database } from '../database/schema';
 import type { Caller } from '../http/caller';
 
 type Report = Pick<z.infer<typeof pullQuery>, 'device' | 'unsent' | 'rejected' | 'failing'>;
+
+const selectDevice = reusable((db, userId: string, id: string) =>
+  db.selectFrom('devices').selectAll().where('user_id', '=', userId).where('id', '=', id),
+);
 
 /**
  * Notes how a device stands at the end of a pull. Its last sync moves only if its changes are
@@ -15,12 +20,7 @@ export async function recordSync(
   { orgId, user }: Caller,
   { device: id = user.id, unsent, rejected, failing }: Report,
 ) {
-  const last = await db
-    .selectFrom('devices')
-    .selectAll()
-    .where('user_id', '=', user.id)
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const [last] = await selectDevice(db, user.id, id);
   const keepsTime = last && (failing > 0 || now() - Date.parse(last.last_sync_at) < MINUTE);
   if (keepsTime && last.unsent === unsent && last.rejected === rejected) return;
 

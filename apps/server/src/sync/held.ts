@@ -1,6 +1,7 @@
 import { operation, toTimestamp, type HeldChange, type Operation } from '@ngo/domain';
 import type { Context } from '../context';
 import { chunks } from '../database/chunks';
+import { reusable } from '../database/reusable';
 import type { Database } from '../database/schema';
 import type { Caller } from '../http/caller';
 
@@ -37,14 +38,14 @@ export async function holdChanges(
   }
 }
 
+const deleteHeld = reusable((db, userId: string, changeIds: string[]) =>
+  db.deleteFrom('held_changes').where('user_id', '=', userId).where('change_id', 'in', changeIds),
+);
+
 /** Forgets held changes that their author has since got applied. */
 export async function releaseChanges(db: Database, { user }: Caller, applied: Operation[]) {
   if (applied.length === 0) return;
-  await db
-    .deleteFrom('held_changes')
-    .where('user_id', '=', user.id)
-    .where('change_id', 'in', applied.map(changeIdOf))
-    .execute();
+  await deleteHeld(db, user.id, applied.map(changeIdOf));
 }
 
 /** Forgets changes that an administrator has seen to. Their authors' devices keep their copies. */

@@ -1,9 +1,14 @@
+import { reusable } from '../database/reusable';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/apiError';
 
+const selectMarks = reusable((db, marks: string[]) =>
+  db.selectFrom('marks').select('mark').where('mark', 'in', marks),
+);
+
 export async function unknownMarks(db: Database, marks: string[]): Promise<string[]> {
   if (marks.length === 0) return [];
-  const rows = await db.selectFrom('marks').select('mark').where('mark', 'in', marks).execute();
+  const rows = await selectMarks(db, marks);
   const known = new Set(rows.map((row) => row.mark));
   return marks.filter((mark) => !known.has(mark));
 }

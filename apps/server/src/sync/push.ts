@@ -1,4 +1,5 @@
 import {
+  LIMITS,
   LINKS,
   Refusal,
   isId,
@@ -13,15 +14,25 @@ import {
 } from '@ngo/domain';
 import type * as z from 'zod';
 import type { Context } from '../context';
-import { chunks } from '../database/chunks';
 import type { Caller } from '../http/caller';
+import { GroupCommit } from '../records/groupCommit';
 import type { Ledger } from '../records/ledger';
 import { readActor } from '../records/scope';
 import { writeRecords } from '../records/writeRecords';
-import { applyOperation, refused, type Verdict } from './applyOperation';
+import { applyOperation, refused } from './applyOperation';
 import { explainVerdict, followsFromLostScope } from './explainVerdict';
 import { holdChanges, releaseChanges } from './held';
 import { requireMarks } from './marks';
+import { Results } from './results';
+
+interface Batch {
+  caller: Caller;
+  /** Each operation or, where it could not be read, its rejection. */
+  items: (Operation | Result)[];
+  ops: Operation[];
+  sentAt?: string;
+  size: number;
+}
 
 function readOperation(raw: unknown): Operation | Result {
   const parsed = operation.safeParse(raw);
@@ -45,18 +56,6 @@ async function preloadRows(ledger: Ledger, ops: Operation[]) {
   for (const [table, ids] of wanted) await ledger.preload(table, ids);
 }
 
-async function earlierVerdicts(ledger: Ledger, userId: string, ops: Operation[]) {
-  if (ops.length === 0) return new Map<string, Verdict>();
-  const opIds = ops.map((op) => op.op_id);
-  const rows = await ledger.db
-    .selectFrom('results')
-    .select(['op_id', 'result'])
-    .where('user_id', '=', userId)
-    .where('op_id', 'in', opIds)
-    .execute();
-  return new Map(rows.map((row) => [row.op_id, JSON.parse(row.result) as Verdict]));
-}
-
 /** When a change was made, by the server's clock: not before its author joined, nor after now. */
 function correctedTime(op: Operation, sentAt: string | undefined, joined: string, now: string) {
   const age = Date.parse(sentAt ?? now) - Date.parse(op.made_at ?? sentAt ?? now);
@@ -64,51 +63,71 @@ function correctedTime(op: Operation, sentAt: string | undefined, joined: string
   return toTimestamp(Math.min(madeAt, Date.parse(now)));
 }
 
-/** Applies a batch in one transaction, and stores each result so that a repeat only replays it. */
-export async function push(
-  context: Context,
-  caller: Caller,
-  body: z.infer<typeof pushBody>,
-): Promise<PushReply> {
+async function applyBatch(ledger: Ledger, verdicts: Results, batch: Batch): Promise<Result[]> {
+  const { caller, items, ops, sentAt } = batch;
   const { user } = caller;
-  const items = body.ops.map(readOperation);
-  const ops = items.filter((item) => 'table' in item);
+  const actor = await readActor(ledger.db, caller);
+  const opIds = ops.map((op) => op.op_id);
+  await verdicts.preload(user.id, opIds);
 
-  const { outcome, mark } = await writeRecords(context, caller.orgId, async (ledger) => {
-    await requireMarks(ledger.db, [body.mark]);
-    const actor = await readActor(ledger.db, caller);
-    const verdicts = await earlierVerdicts(ledger, user.id, ops);
-    await preloadRows(ledger, ops);
-
-    const results: Result[] = [];
-    const decided: { user_id: string; op_id: string; result: string }[] = [];
-    const held: Operation[] = [];
-    const applied: Operation[] = [];
-    for (const op of items) {
-      if (!('table' in op)) {
-        results.push(op);
-        continue;
-      }
-      const replayed = verdicts.get(op.op_id);
-      const at = correctedTime(op, body.sent_at, user.created_at, ledger.now);
-      let verdict = replayed ?? (await applyOperation(ledger, op, actor, at));
-      if (!replayed) {
-        const lostScope = await followsFromLostScope(ledger, op, verdict, actor, held);
-        if (lostScope) verdict = refused(outOfScope());
-        verdicts.set(op.op_id, verdict);
-        decided.push({ user_id: user.id, op_id: op.op_id, result: JSON.stringify(verdict) });
-      }
-      const result = await explainVerdict(ledger, op, verdict, actor);
-      if (result.status !== 'rejected') applied.push(op);
-      if (result.reason === 'out_of_scope' && result.reason !== replayed?.reason) held.push(op);
-      results.push(result);
+  const results: Result[] = [];
+  const held: Operation[] = [];
+  const applied: Operation[] = [];
+  for (const op of items) {
+    if (!('table' in op)) {
+      results.push(op);
+      continue;
     }
+    const replayed = verdicts.get(user.id, op.op_id);
+    const at = correctedTime(op, sentAt, user.created_at, ledger.now);
+    let verdict = replayed ?? (await applyOperation(ledger, op, actor, at));
+    if (!replayed) {
+      const lostScope = await followsFromLostScope(ledger, op, verdict, actor, held);
+      if (lostScope) verdict = refused(outOfScope());
+      verdicts.add(user.id, op.op_id, verdict);
+    }
+    const result = await explainVerdict(ledger, op, verdict, actor);
+    if (result.status !== 'rejected') applied.push(op);
+    if (result.reason === 'out_of_scope' && result.reason !== replayed?.reason) held.push(op);
+    results.push(result);
+  }
+  await holdChanges(ledger.db, caller, held, { cause: 'out_of_scope', held_at: ledger.now });
+  await releaseChanges(ledger.db, caller, applied);
+  return results;
+}
 
-    for (const rows of chunks(decided))
-      await ledger.db.insertInto('results').values(rows).execute();
-    await holdChanges(ledger.db, caller, held, { cause: 'out_of_scope', held_at: ledger.now });
-    await releaseChanges(ledger.db, caller, applied);
-    return results;
+/** Applies batches one after another in one transaction, which also stores their results. */
+async function commitBatches(context: Context, orgId: string, batches: Batch[]) {
+  const { outcome, mark } = await writeRecords(context, orgId, async (ledger) => {
+    const verdicts = new Results(ledger.db);
+    await preloadRows(
+      ledger,
+      batches.flatMap(({ ops }) => ops),
+    );
+    const replies: Result[][] = [];
+    for (const batch of batches) replies.push(await applyBatch(ledger, verdicts, batch));
+    await verdicts.flush();
+    return replies;
   });
-  return { results: outcome, mark, server_time: toTimestamp(context.now()) };
+  return outcome.map((results) => ({ results, mark, server_time: toTimestamp(context.now()) }));
+}
+
+/** Gives the function that takes a push. It answers once the push is on disk. */
+export function pushReceiver(context: Context) {
+  const commits = new GroupCommit<Batch, PushReply>(
+    (orgId, batches) => commitBatches(context, orgId, batches),
+    LIMITS.pushOperations,
+  );
+  return async (caller: Caller, body: z.infer<typeof pushBody>) => {
+    await requireMarks(context.db, [body.mark]);
+    const items = body.ops.map(readOperation);
+    const ops = items.filter((item) => 'table' in item);
+    return commits.run(caller.orgId, {
+      caller,
+      items,
+      ops,
+      sentAt: body.sent_at,
+      size: ops.length,
+    });
+  };
 }

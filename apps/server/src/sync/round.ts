@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Scope } from '@ngo/domain';
+import { reusable } from '../database/reusable';
 import type { Database } from '../database/schema';
 import type { Caller } from '../http/caller';
 import { describeScope, readGrants, type Grant } from '../records/scope';
@@ -19,6 +20,10 @@ export interface Round {
   refill?: string[];
 }
 
+const selectHead = reusable((db, orgId: string) =>
+  db.selectFrom('counters').select(['seq', 'mark']).where('org_id', '=', orgId),
+);
+
 const communitiesOf = (grants: Grant[]) => grants.map((grant) => grant.community);
 
 const digest = (scope: Scope) =>
@@ -35,11 +40,8 @@ export async function openRound(
   const { role } = caller.user;
   const last = parseCursor(since, role);
   // The counter is read first, so that every grant up to it is among those read next.
-  const head = await db
-    .selectFrom('counters')
-    .select(['seq', 'mark'])
-    .where('org_id', '=', orgId)
-    .executeTakeFirstOrThrow();
+  const [head] = await selectHead(db, orgId);
+  if (!head) throw new Error('An organization has no counter.');
   await requireMarks(
     db,
     [last.mark, deviceMark].filter((mark) => mark !== head.mark),

@@ -18,7 +18,7 @@ import { listDevices, recordSync } from './devices';
 import { dismissChanges, listHeldChanges, receiveHandover } from './held';
 import { unknownMarks } from './marks';
 import { pull } from './pull';
-import { push } from './push';
+import { pushReceiver } from './push';
 import { breakSeal, issueSeal } from './seals';
 import { waitForChange } from './wait';
 
@@ -29,7 +29,8 @@ const PAGE = { compress: { zlibOptions: { level: 4, strategy: constants.Z_FILTER
 export const syncRoutes: Routes = (app, context) => {
   const { db } = context;
 
-  app.post('/sync/push', BATCH, ({ caller, body }) => push(context, caller, read(pushBody, body)));
+  const push = pushReceiver(context);
+  app.post('/sync/push', BATCH, ({ caller, body }) => push(caller, read(pushBody, body)));
 
   app.get('/sync/pull', PAGE, async ({ caller, query }) => {
     const asked = read(pullQuery, query);

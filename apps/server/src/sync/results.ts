@@ -1,0 +1,42 @@
+import { chunks } from '../database/chunks';
+import { reusable } from '../database/reusable';
+import type { Database, Schema } from '../database/schema';
+import type { Verdict } from './applyOperation';
+
+const selectResults = reusable((db, userId: string, opIds: string[]) =>
+  db
+    .selectFrom('results')
+    .select(['op_id', 'result'])
+    .where('user_id', '=', userId)
+    .where('op_id', 'in', opIds),
+);
+
+/** The verdicts on operations, inside the transaction that applies them. A repeat replays them. */
+export class Results {
+  private readonly known = new Map<string, Verdict>();
+  private readonly unwritten: Schema['results'][] = [];
+
+  constructor(private readonly db: Database) {}
+
+  async preload(userId: string, opIds: string[]) {
+    if (opIds.length === 0) return;
+    for (const { op_id, result } of await selectResults(this.db, userId, opIds)) {
+      this.known.set(`${userId}/${op_id}`, JSON.parse(result) as Verdict);
+    }
+  }
+
+  get(userId: string, opId: string) {
+    return this.known.get(`${userId}/${opId}`);
+  }
+
+  add(user_id: string, op_id: string, verdict: Verdict) {
+    this.known.set(`${user_id}/${op_id}`, verdict);
+    this.unwritten.push({ user_id, op_id, result: JSON.stringify(verdict) });
+  }
+
+  async flush() {
+    for (const rows of chunks(this.unwritten.splice(0))) {
+      await this.db.insertInto('results').values(rows).execute();
+    }
+  }
+}
