@@ -109,4 +109,7 @@ test('a profile shows who changed which field', async ({ admin, openDevice }) =>
   await phone.see('Meera Nair');
   await phone.see('Well Road → Temple Lane');
   await phone.see('Unknown → Low');
+  await phone.setOffline(true);
+  await phone.relaunch();
+  await phone.see('This needs a connection');
 });

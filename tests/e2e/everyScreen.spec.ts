@@ -45,7 +45,11 @@ for (const display of DISPLAYS) {
       await photograph(page, `${display.name}-${name}`, display);
       const found = await findLayoutFaults(page);
       if (display.axe) found.push(...(await findViolations(page)));
-      if (await phone.text(/^(This record is not here|Something went wrong)$/).count())
+      if (
+        await phone
+          .text(/^(This record is not here|Something went wrong|This needs a connection)$/)
+          .count()
+      )
         found.push('shows no record');
       faults.push(...found.map((fault) => `${name}: ${fault}`));
     }
@@ -63,7 +67,7 @@ for (const display of DISPLAYS) {
       if (button) await phone.tap(button);
       await inspect(name);
       for (const [index, opener] of opens.entries()) {
-        await phone.tap(opener);
+        await phone.button(opener).or(phone.role('checkbox', opener)).click();
         await page.getByRole('dialog').waitFor();
         await inspect(`${name}-sheet${index}`);
         await phone.answer(/^(Close|Cancel|Stay signed in)$/);

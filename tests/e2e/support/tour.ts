@@ -23,6 +23,8 @@ const plans = (ids): Record<string, Stop> => ({
   FieldHistory: { params: { table: 'households', id: ids.household } },
   Group: { params: { id: ids.group }, opens: ['Delete group'] },
   GroupForm: { params: { id: ids.group }, opens: [/^Choose members/] },
+  Duplicates: { opens: [/^Community: /] },
+  Requests: { opens: ['Community'] },
   Request: { params: { id: ids.request } },
   RequestForm: { params: { householdId: ids.household } },
   RequestUpdateForm: { params: { requestId: ids.request } },

@@ -1,3 +1,4 @@
+import { hasCode } from '@ngo/offline';
 import { View } from 'react-native';
 import { describeError } from '@/describeError';
 import { t } from '@/i18n';
@@ -38,10 +39,12 @@ export function NoMatches() {
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  // Being out of reach is an ordinary day in the field, not a fault.
+  const cutOff = hasCode(error, 'offline', 'unreachable', 'timeout');
   return (
     <EmptyState
-      icon="alert-circle-outline"
-      title={t.errors.title}
+      icon={cutOff ? 'cloud-off-outline' : 'alert-circle-outline'}
+      title={cutOff ? t.errors.noConnection : t.errors.title}
       message={describeError(error)}
       action={{ label: t.common.retry, onPress: onRetry, variant: 'tonal' }}
     />

@@ -32,7 +32,7 @@ export function MenuRow({ label, description, icon, leading, trailing, danger, o
           </Text>
         )}
       </Fill>
-      {trailing === undefined ? <Icon name="chevron-right" /> : trailing}
+      {trailing === undefined ? <Icon name="chevron-right" /> : trailing && <View>{trailing}</View>}
     </Touchable>
   );
 }

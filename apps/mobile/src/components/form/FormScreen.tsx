@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   fields: { maxWidth: 560 },
   buttons: { alignItems: 'stretch' },
   button: { flexGrow: 1, flexShrink: 1 },
-  main: { flexShrink: 0 },
+  main: { flexShrink: 0, minWidth: 88, maxWidth: '100%' },
   wide: { minWidth: 160 },
 });
