@@ -5,7 +5,8 @@ import { t } from '@/i18n';
 import { radius, space } from '@/theme';
 import { Button } from './Button';
 import { Row } from './layout';
-import { Pinned, Text } from './Text';
+import { Text } from './Text';
+import { Pinned } from './textSize';
 
 export interface Question {
   title: string;

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '@/i18n';
-import { useTextScale } from '@/platform/textScale';
-import { makeStyles, radius, shadow, space } from '@/theme';
+import { makeStyles, radius, shadow, space, useRoom } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -18,7 +17,7 @@ interface Props {
 
 export function CountTile({ label, count, icon, onPress }: Props) {
   const styles = useStyles();
-  const textScale = useTextScale();
+  const { textScale } = useRoom();
   const Frame = onPress ? Touchable : View;
   const figure = count?.toLocaleString();
   return (

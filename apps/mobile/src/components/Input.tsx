@@ -1,8 +1,7 @@
-import { use, useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { scaleText } from '@/platform/textScale';
-import { makeStyles, radius, space, touchTarget, typography, usePalette } from '@/theme';
-import { GrowthLimit } from './Text';
+import { makeStyles, radius, space, touchTarget, usePalette } from '@/theme';
+import { useType } from './textSize';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -16,7 +15,7 @@ export interface InputProps extends TextInputProps {
 export function Input({ invalid, round, leading, trailing, onBlur, ...props }: InputProps) {
   const styles = useInputStyles();
   const colors = usePalette();
-  const most = use(GrowthLimit);
+  const { type, allowFontScaling } = useType();
   const [focused, setFocused] = useState(false);
   return (
     <View
@@ -31,14 +30,14 @@ export function Input({ invalid, round, leading, trailing, onBlur, ...props }: I
       <TextInput
         placeholderTextColor={colors.placeholder}
         aria-invalid={invalid}
-        maxFontSizeMultiplier={most}
+        allowFontScaling={allowFontScaling}
         {...props}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[scaleText(typography.body, most), styles.text, props.multiline && styles.multiline]}
+        style={[type, styles.text, props.multiline && styles.multiline]}
       />
       {trailing}
     </View>

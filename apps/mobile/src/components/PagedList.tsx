@@ -7,7 +7,7 @@ import { ErrorState } from './EmptyState';
 import { Fill, Stack } from './layout';
 import { keyboardWhileScrolling } from './Screen';
 import { Skeleton } from './Skeleton';
-import { Pinned } from './Text';
+import { Pinned } from './textSize';
 
 export interface Paged<Item> {
   /** Undefined until the first page has been read. */

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { column, makeStyles, space, useRoom } from '@/theme';
 import { Avatar } from './Avatar';
 import { Fill, Row } from './layout';
-import { Pinned, Text } from './Text';
+import { Text } from './Text';
+import { Pinned } from './textSize';
 
 interface Props {
   name: string;

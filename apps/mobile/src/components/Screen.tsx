@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { column, makeStyles, space, useRoom } from '@/theme';
 import { floatingButtonClearance } from './AddButton';
-import { Pinned } from './Text';
+import { Pinned } from './textSize';
 
 export const keyboardWhileScrolling = {
   keyboardShouldPersistTaps: 'handled',

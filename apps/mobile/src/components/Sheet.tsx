@@ -14,7 +14,8 @@ import { column, makeStyles, radius, space, useRoom } from '@/theme';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './layout';
 import { keyboardWhileScrolling } from './Screen';
-import { GrowthLimit, Pinned, Text } from './Text';
+import { Text } from './Text';
+import { GrowthLimit, Pinned } from './textSize';
 
 interface Props {
   title: string;

@@ -1,7 +1,6 @@
-import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { scaleText } from '@/platform/textScale';
-import { typography, usePalette, type Palette, type Tone } from '@/theme';
+import { usePalette, type Palette, type Tone } from '@/theme';
+import { useType, type Variant } from './textSize';
 
 export type InkColor = Tone | Exclude<keyof Palette, 'tones'>;
 
@@ -10,33 +9,27 @@ export function useInk(color: InkColor): string {
   return color in tones ? tones[color as Tone].text : colors[color as keyof typeof colors];
 }
 
-/** Titles start large, so they stop growing at the size that body text has at 200%. */
-const LARGEST_TITLE = 32;
-
-export const GrowthLimit = createContext<number | undefined>(undefined);
-
-/** For bars that never scroll away. Their text grows less, to leave room for the content. */
-export function Pinned({ children }: { children: ReactNode }) {
-  return <GrowthLimit value={1.35}>{children}</GrowthLimit>;
-}
-
 interface Props extends TextProps {
-  variant?: keyof typeof typography;
+  variant?: Variant;
   color?: InkColor;
   centered?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', centered, style, ...props }: Props) {
-  const type = typography[variant];
-  const pinned = use(GrowthLimit);
-  const own = type.fontSize > typography.body.fontSize ? LARGEST_TITLE / type.fontSize : undefined;
-  const most = props.maxFontSizeMultiplier ?? pinned ?? own;
+export function Text({
+  variant,
+  color = 'text',
+  centered,
+  style,
+  maxFontSizeMultiplier,
+  ...props
+}: Props) {
+  const { type, allowFontScaling } = useType(variant, maxFontSizeMultiplier);
   const ink = { color: useInk(color) };
   return (
     <NativeText
+      allowFontScaling={allowFontScaling}
       {...props}
-      maxFontSizeMultiplier={most}
-      style={[scaleText(type, most), styles.text, centered && styles.centered, ink, style]}
+      style={[type, styles.text, centered && styles.centered, ink, style]}
     />
   );
 }

@@ -2,7 +2,8 @@ import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { t } from '@/i18n';
 import { column, makeStyles, space, useRoom } from '@/theme';
-import { Pinned, Text } from './Text';
+import { Text } from './Text';
+import { Pinned } from './textSize';
 import { Touchable } from './Touchable';
 
 interface Props {
