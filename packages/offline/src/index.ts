@@ -24,6 +24,7 @@ export * from './queries/familyHistory';
 export * from './queries/profiles';
 export * from './queries/outbox';
 export * from './queries/changes';
+export * from './queries/linkOptions';
 export * from './queries/duplicates';
 export * from './queries/history';
 export * from './queries/select';

@@ -1,4 +1,5 @@
 import type { Sql } from '../ports';
+import type { Reader } from '../store/store';
 import { backoff } from '../sync/pace';
 import { readEntries, writeEntries } from './entries';
 
@@ -13,4 +14,14 @@ export async function releaseSending(sql: Sql, failure?: { message: string; at: 
     return { ...entry, ...retry, tries, state };
   });
   await writeEntries(sql, entries);
+}
+
+/** When the first change that is still backing off may go again. */
+export async function nextAttemptAfter(sql: Reader, now: number): Promise<number> {
+  const [next] = await sql.all<{ at: number | null }>(
+    `select min(at) as at from (select details ->> '$.nextAttemptAt' as at from outbox where tries > 0)
+    where at > ?`,
+    [now],
+  );
+  return next?.at ?? Infinity;
 }

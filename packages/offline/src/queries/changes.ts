@@ -4,7 +4,6 @@ import { titleOf } from '../outbox/title';
 import { recordSource } from '../store/rows';
 import type { Reader } from '../store/store';
 import { asQueuedChange } from './outbox';
-import { matches, selectRows, type Page } from './select';
 
 /** A record as a change would leave it. Of one that is not on this device, only the change. */
 async function recordAfter(sql: Reader, { table, row_id, payload }: Operation): Promise<Values> {
@@ -34,20 +33,4 @@ export async function linkedTitles(sql: Reader, table: Table, versions: Values[]
     }
   }
   return titles;
-}
-
-/** For a picker over any table that has names and a `search` column. */
-export async function recordOptions(sql: Reader, page: Page, search: string, table: Table) {
-  const rows: AnyRow[] = await selectRows(sql, table, {
-    where: matches(search),
-    orderBy: 'r.search, r.id',
-    page,
-  });
-  return Promise.all(
-    rows.map(async (row) => ({
-      id: row.id,
-      label: await titleOf(recordSource(sql), table, row),
-      description: String(row.address ?? row.district ?? row.relation ?? ''),
-    })),
-  );
 }

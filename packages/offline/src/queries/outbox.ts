@@ -1,4 +1,4 @@
-import { entriesAfter, findEntry, readEntries, type Entry } from '../outbox/entries';
+import { entriesAfter, findEntry, readEntries, rejectedFor, type Entry } from '../outbox/entries';
 import { Order, dependantsOf } from '../outbox/order';
 import { clashesOf } from '../outbox/versions';
 import type { Reader } from '../store/store';
@@ -47,6 +47,11 @@ export async function listQueuedChanges(sql: Reader, page: Page): Promise<Queued
   return [...entries.filter(({ state }) => state === 'rejected'), ...waiting].map((entry) =>
     asQueuedChange(entry, holdUps?.get(entry.position)),
   );
+}
+
+/** Whether several changes were rejected because their community or role had been taken away. */
+export async function hasSeveralOutOfScope(sql: Reader): Promise<boolean> {
+  return (await rejectedFor(sql, ['out_of_scope'], 2)).length > 1;
 }
 
 /** The other changes that discarding this one would remove. */

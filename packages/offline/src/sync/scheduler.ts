@@ -1,6 +1,6 @@
 import { LIMITS, MINUTE, waitReply } from '@ngo/domain';
 import { endsSession, hasCode } from '../api/callError';
-import { readEntries } from '../outbox/entries';
+import { nextAttemptAfter } from '../outbox/attempts';
 import { readSettings } from '../store/settings';
 import type { CycleOptions } from './cycle';
 import type { Link } from './link';
@@ -67,11 +67,10 @@ export class Scheduler {
 
   private async plan(idle: AbortSignal) {
     const { store, ports } = this.link;
-    const retries = (await store.read((sql) => readEntries(sql, 'tries > 0')))
-      .map((entry) => (entry.nextAttemptAt ?? 0) - ports.clock.now())
-      .filter((wait) => wait > 0);
+    const now = ports.clock.now();
+    const retryAt = await store.read((sql) => nextAttemptAfter(sql, now));
     const regular = this.failures > 0 ? backoff(this.failures) : INTERVAL;
-    this.syncAfter(Math.min(regular, ...retries), idle);
+    this.syncAfter(Math.min(regular, retryAt - now), idle);
 
     const { cursor } = await store.read(readSettings);
     const code = this.syncer.status.get().problem?.code;

@@ -30,6 +30,13 @@ export const sync = {
   retry: 'Send again',
   queued: 'Change queued again',
   settled: 'This change has been dealt with',
+  lostScope: {
+    message:
+      'Some changes belong to records that are no longer yours to change. If an administrator gives them back, you can send them all again.',
+    retry: 'Send all again',
+    queued: 'Changes queued again',
+    stillLost: 'These records are still not yours to change',
+  },
   resend: {
     title: 'Edit and resend',
     submit: 'Resend',
@@ -80,6 +87,14 @@ export const sync = {
       left_on_device: 'Left unsent on this device',
     },
     export: (count: number) => `Export ${changes(count)}`,
+    dismiss: {
+      one: 'Dismiss',
+      all: 'Dismiss all',
+      question: (count: number) => `Dismiss ${changes(count)}?`,
+      warning:
+        'The server forgets what you dismiss, and never applies it by itself. Export first if you may need it.',
+      done: (count: number) => `${changes(count)} dismissed`,
+    },
     serverMissing: 'Changes held on the server are not shown',
     deviceMissing: 'Changes left on this device are not shown',
   },

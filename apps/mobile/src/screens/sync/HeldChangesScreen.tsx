@@ -1,10 +1,11 @@
 import { findRow, titleOfOperation, type Reader } from '@ngo/offline';
-import { Button, Card, EmptyState, Notice, PagedList, Screen } from '@/components';
+import { ActionRow, Button, Card, EmptyState, Notice, PagedList, Screen } from '@/components';
 import { describeError } from '@/describeError';
 import { formatMoment } from '@/format';
 import { useAction, useLocalQuery, useSession } from '@/hooks';
 import { t } from '@/i18n';
 import { shareFile } from '@/platform/shareFile';
+import { useDismissButton } from './useDismissButton';
 import { useHeldChanges, type Held } from './useHeldChanges';
 import { changeName, useValueWords } from './wording';
 
@@ -31,6 +32,7 @@ export function HeldChangesScreen() {
       text: JSON.stringify(described, null, 2),
     });
   });
+  const dismissAll = useDismissButton(changes ?? [], text.dismiss.all);
   const missing = (title: string, error: unknown) =>
     !!error && (
       <Notice
@@ -57,6 +59,7 @@ export function HeldChangesScreen() {
           <>
             {exportButton && <Notice message={text.explain} />}
             {exportButton}
+            {dismissAll && changes?.length !== 1 && <Button {...dismissAll} />}
             {missing(text.serverMissing, serverError)}
             {missing(text.deviceMissing, deviceError)}
           </>
@@ -78,6 +81,7 @@ function HeldCard({ held }: { held: Held }) {
   const { table, payload, made_at, base_version } = held.operation;
   const names = useLocalQuery(inWords, held).data;
   const words = useValueWords(table, payload);
+  const dismiss = useDismissButton([held], text.dismiss.one);
   return (
     <Card
       title={names?.change}
@@ -87,6 +91,8 @@ function HeldCard({ held }: { held: Held }) {
         [t.sync.saved, made_at && formatMoment(made_at)],
         ...words.lines(payload, base_version === 0),
       ]}
-    />
+    >
+      {dismiss && <ActionRow actions={[dismiss]} />}
+    </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { ENTITIES, fieldGroups, type Table } from '@ngo/domain';
-import { recordOptions, type Entry } from '@ngo/offline';
+import { linkOptions, type Bearings, type Entry } from '@ngo/offline';
 import {
   ChoiceField,
   DateField,
@@ -42,10 +42,12 @@ interface Props<Output> {
   form: AppForm<Output>;
   table: Table;
   name: string;
+  /** The record's links as the form now has them. */
+  links: Bearings;
 }
 
 /** The control for any field, chosen by the field's description. */
-export function ResendField<Output>({ form, table, name }: Props<Output>) {
+export function ResendField<Output>({ form, table, name, links }: Props<Output>) {
   const field = ENTITIES[table].fields[name];
   if (!field) return null;
   const { kind, link, options, schema } = field;
@@ -65,8 +67,8 @@ export function ResendField<Output>({ form, table, name }: Props<Output>) {
       <PickerField
         {...props}
         table={link.table}
-        query={recordOptions}
-        args={[link.table]}
+        query={linkOptions}
+        args={[link.table, links]}
         optional={schema.safeParse(null).success}
         onPick={name === 'household_id' ? unlink : undefined}
       />

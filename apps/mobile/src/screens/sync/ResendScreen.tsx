@@ -1,4 +1,5 @@
-import { formSchema, pick, type Values } from '@ngo/domain';
+import { LINKS, formSchema, pick, type Values } from '@ngo/domain';
+import { useWatch } from 'react-hook-form';
 import { Notice } from '@/components';
 import { FormScreen, useAppForm } from '@/components/form';
 import { useLeaveGuard, useSession } from '@/hooks';
@@ -27,11 +28,14 @@ function ResendForm({ change, record, repair }: RepairProps) {
       }, t.sync.queued),
   });
   const release: () => void = useLeaveGuard(form.formState.isDirty);
+  const typed: Values = useWatch({ control: form.control });
+  const linkNames = LINKS[table].map(({ field }) => field);
+  const links = pick({ ...record, ...typed }, linkNames);
   return (
     <FormScreen form={form} submitLabel={t.sync.resend.submit}>
       <Notice tone="warning" title={entryName(change)} message={change.error ?? ''} />
       {names.map((name) => (
-        <ResendField key={name} form={form} table={table} name={name} />
+        <ResendField key={name} form={form} table={table} name={name} links={links} />
       ))}
     </FormScreen>
   );

@@ -4,6 +4,7 @@ import { Button, Card, Notice, ProgressBar } from '@/components';
 import { useAction, useSession, useSyncStatus } from '@/hooks';
 import { t } from '@/i18n';
 import { SyncBadge } from '../home/SyncBadge';
+import { LostScopeNotice } from './LostScopeNotice';
 
 const text = t.sync;
 
@@ -30,6 +31,7 @@ export function SyncSummary() {
           message={text.wrongClock.message(formatDistanceStrict(clock.offset, 0), clock.offset > 0)}
         />
       )}
+      <LostScopeNotice />
     </>
   );
 }

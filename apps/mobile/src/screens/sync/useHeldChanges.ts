@@ -7,6 +7,8 @@ import type { t } from '@/i18n';
 export interface Held {
   user_id: string;
   cause: keyof typeof t.sync.held.causes;
+  /** These two are known only of a change that the server holds. */
+  change_id?: string;
   held_at?: string;
   operation: Operation;
 }
