@@ -1,27 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support';
-
-async function village(admin) {
-  const north = await admin.create('communities', { name: 'North Ward' });
-  const [asha, bina] = await admin.createMany('households', [
-    { community_id: north, head_name: 'Asha Devi', phone: '9000000000' },
-    { community_id: north, head_name: 'Bina Rao' },
-  ]);
-  return { north, asha, bina, ravi: await admin.addUser('Ravi Kumar', [north]) };
-}
-
-async function saveOffline(phone, form, fields) {
-  await phone.setOffline(true);
-  await phone.page.goto(`/communities/${form}`);
-  await phone.fill(fields);
-  await phone.tap('Save');
-  await phone.see(/ saved$/);
-}
-
-async function openSyncStatus(phone) {
-  await phone.tab('Home');
-  await phone.row(/\d pending/).click();
-}
+import { openSyncStatus, saveOffline, village } from './support/syncStatus';
 
 async function signOut(phone, answer) {
   await phone.tab('More');
@@ -89,7 +68,7 @@ test('a member added to a deleted household is resent to another', async ({
   ]);
 });
 
-test('work in a lost community can be discarded, and is held for export', async ({
+test('work in a lost community can be discarded, and is held to export and dismiss', async ({
   admin,
   openDevice,
 }) => {
@@ -106,6 +85,8 @@ test('work in a lost community can be discarded, and is held for export', async 
   await phone.setOffline(false);
   await openSyncStatus(phone);
   await phone.see('2 need attention');
+  await phone.tap('Send all again');
+  await phone.see('These records are still not yours to change');
   await phone.button('Discard').first().click();
   await expect(phone.page.getByRole('dialog')).toContainText('• New member: Kiran');
   await phone.answer('Discard');
@@ -126,6 +107,10 @@ test('work in a lost community can be discarded, and is held for export', async 
       operation: expect.objectContaining({ payload: expect.objectContaining({ name: 'Kiran' }) }),
     }),
   );
+  await desk.button('Dismiss').first().click();
+  await desk.answer('Dismiss');
+  await expect(desk.button('Export 1 change')).toBeVisible();
+  await desk.seeNo('New household: Lata Das');
 });
 
 test('on a shared device, unsent changes wait for their author', async ({ admin, openDevice }) => {
