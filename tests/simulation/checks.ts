@@ -53,13 +53,16 @@ export async function checkConvergence({ office, record, phones }) {
 export async function checkNothingLingers({ office, record, phones }) {
   const writes = writesIn(await office.rows('history'));
   for (const phone of phones) {
-    const held = new Set(TABLES.flatMap((table) => phone.rows(table).map(({ id }) => id)));
+    const inScope = TABLES.flatMap((table) => phone.rows(table));
+    const held = new Set(inScope.map(({ id }) => id));
+    // A household's trail names the members who left it.
+    const due = new Set(JSON.stringify(inScope).match(/text-\d+/g));
     // A merge brings a duplicate's texts to the survivor.
     const rowsOf = (text) =>
       writes.filter(({ trace }) => trace === text).flatMap(({ row }) => record.survivorsOf(row));
     for (const text of new Set(phone.dump().match(/text-\d+/g))) {
       const rows = rowsOf(text);
-      if (rows.length === 0 || rows.some((id) => held.has(id))) continue;
+      if (due.has(text) || rows.length === 0 || rows.some((id) => held.has(id))) continue;
       record.broke(5, `${text} is still on ${phone.user.name}'s phone`);
     }
   }

@@ -85,3 +85,27 @@ test('changes to a lost community cannot be read on the device, yet return after
   await syncAll(worker, admin);
   expect(await admin.rows('members')).toMatchObject([{ name: 'Chandra' }]);
 });
+
+test('a tick keeps no name of a member who has left the scope, and is named again after a restore', async () => {
+  const { world, admin, worker, north, south, home } = await startWorld();
+  const member_id = await admin.create('members', { household_id: home, name: 'Chandra' });
+  const group_id = await admin.create('groups', { community_id: north, name: 'Savings' });
+  await syncAll(admin, worker);
+  const restore = await world.backUp();
+  await worker.create('group_members', { group_id, member_id });
+  await worker.sync();
+  await admin.edit('households', home, { community_id: south });
+  await syncAll(admin, worker);
+  const [file] = worker.files.values();
+  const journal = file.prepare('select record from journal').pluck().all();
+  expect(journal).toEqual([expect.not.stringContaining('Chandra')]);
+
+  await restore();
+  let titles;
+  worker.network = async (request, send) => {
+    if (request.url.includes('/push')) titles = (await worker.queue()).map(({ title }) => title);
+    return send(request);
+  };
+  await worker.sync();
+  expect(titles).toEqual(['Chandra']);
+});

@@ -5,6 +5,7 @@ import type { Reader } from '../store/store';
 import type { Entry } from './entries';
 import type { Overlay } from './overlays';
 import type { RowKey } from './rowKey';
+import { hasOwnName } from './title';
 
 const KEPT_FOR = 90 * DAY;
 
@@ -16,14 +17,13 @@ export interface JournalRecord {
 
 export async function addToJournal(sql: Sql, records: JournalRecord[], mark: string, now: number) {
   await sql.run('delete from journal where acknowledged_at < ?', [now - KEPT_FOR]);
-  const rows = records.map((record) => ({
-    position: record.entry.position,
-    table: record.entry.table,
-    row_id: record.entry.row_id,
-    mark,
-    acknowledged_at: now,
-    record: JSON.stringify(record),
-  }));
+  const rows = records.map(({ entry, overlays }) => {
+    const { position, table, row_id } = entry;
+    // A borrowed name may be that of someone who later leaves the scope while this row stays.
+    const title = hasOwnName(table) ? entry.title : '';
+    const record = JSON.stringify({ entry: { ...entry, title }, overlays });
+    return { position, table, row_id, mark, acknowledged_at: now, record };
+  });
   await putObjects(sql, 'journal', rows);
 }
 

@@ -1,6 +1,7 @@
-import { LINKS, type RecordSource, type Table, type Values } from '@ngo/domain';
+import { ENTITIES, LINKS, type RecordSource, type Table, type Values } from '@ngo/domain';
 
-const NAME_FIELDS = ['name', 'head_name', 'title', 'guest_name', 'topic'];
+const REQUIRED_NAMES = ['name', 'head_name', 'title'];
+const NAME_FIELDS = [...REQUIRED_NAMES, 'guest_name', 'topic'];
 const NAMING_LINKS = [
   'member_id',
   'household_id',
@@ -9,6 +10,9 @@ const NAMING_LINKS = [
   'training_id',
   'session_id',
 ];
+
+export const hasOwnName = (table: Table) =>
+  REQUIRED_NAMES.some((field) => field in ENTITIES[table].fields);
 
 /** What people call a record: its own name, or that of whom it concerns. */
 export async function titleOf(source: RecordSource, table: Table, row: Values): Promise<string> {

@@ -1,25 +1,15 @@
-import { LINKS, type AnyRow, type Operation, type Table, type Values } from '@ngo/domain';
+import { LINKS, type AnyRow, type Table, type Values } from '@ngo/domain';
 import { findEntry } from '../outbox/entries';
 import { titleOf } from '../outbox/title';
 import { recordSource } from '../store/rows';
 import type { Reader } from '../store/store';
-import { asQueuedChange } from './outbox';
-
-/** A record as a change would leave it. Of one that is not on this device, only the change. */
-async function recordAfter(sql: Reader, { table, row_id, payload }: Operation): Promise<Values> {
-  const row: AnyRow | undefined = await recordSource(sql).get(table, row_id);
-  return { ...row, ...payload };
-}
+import { asQueuedChange, recordAfter } from './outbox';
 
 /** Null once the change has been dealt with. */
 export async function findRejectedChange(sql: Reader, opId: string) {
   const entry = await findEntry(sql, opId);
   if (entry?.state !== 'rejected') return null;
-  return { change: asQueuedChange(entry), record: await recordAfter(sql, entry) };
-}
-
-export async function titleOfOperation(sql: Reader, operation: Operation) {
-  return titleOf(recordSource(sql), operation.table, await recordAfter(sql, operation));
+  return { change: await asQueuedChange(sql, entry), record: await recordAfter(sql, entry) };
 }
 
 /** By id, what people call the records that these values link to. */

@@ -1,6 +1,9 @@
+import type { AnyRow, Operation, Values } from '@ngo/domain';
 import { entriesAfter, findEntry, readEntries, rejectedFor, type Entry } from '../outbox/entries';
 import { Order, dependantsOf } from '../outbox/order';
+import { titleOf } from '../outbox/title';
 import { clashesOf } from '../outbox/versions';
+import { recordSource } from '../store/rows';
 import type { Reader } from '../store/store';
 import type { Page } from './select';
 
@@ -11,9 +14,28 @@ export interface QueuedChange extends Entry {
   clashes: string[][];
 }
 
-export function asQueuedChange(entry: Entry, waitsFor: Entry | null = null): QueuedChange {
+/** A record as a change would leave it. Of one that is not on this device, only the change. */
+export async function recordAfter(
+  sql: Reader,
+  { table, row_id, payload }: Operation,
+): Promise<Values> {
+  const row: AnyRow | undefined = await recordSource(sql).get(table, row_id);
+  return { ...row, ...payload };
+}
+
+export async function titleOfOperation(sql: Reader, operation: Operation) {
+  return titleOf(recordSource(sql), operation.table, await recordAfter(sql, operation));
+}
+
+export async function asQueuedChange(
+  sql: Reader,
+  entry: Entry,
+  waitsFor: Entry | null = null,
+): Promise<QueuedChange> {
+  // One that came back from the journal may have no title.
+  const title = entry.title || (await titleOfOperation(sql, entry));
   const theirs = entry.state === 'rejected' && entry.rejection?.current;
-  return { ...entry, waitsFor, clashes: theirs ? clashesOf(entry, theirs) : [] };
+  return { ...entry, title, waitsFor, clashes: theirs ? clashesOf(entry, theirs) : [] };
 }
 
 /** By position, what holds back each waiting change up to `last`. Only what is before it can. */
@@ -44,9 +66,11 @@ export async function listQueuedChanges(sql: Reader, page: Page): Promise<Queued
   const waiting = entries.filter(({ state }) => state !== 'rejected');
   const last = waiting.at(-1);
   const holdUps = last && (await findHoldUps(sql, last));
-  return [...entries.filter(({ state }) => state === 'rejected'), ...waiting].map((entry) =>
-    asQueuedChange(entry, holdUps?.get(entry.position)),
-  );
+  const changes: QueuedChange[] = [];
+  for (const entry of [...entries.filter(({ state }) => state === 'rejected'), ...waiting]) {
+    changes.push(await asQueuedChange(sql, entry, holdUps?.get(entry.position)));
+  }
+  return changes;
 }
 
 /** Whether several changes were rejected because their community or role had been taken away. */
