@@ -51,6 +51,8 @@ export async function buildApp(context: AuthContext, options: HttpOptions) {
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 4 },
+    // Below this, a stream and the thread pool cost more than compressing on the spot.
+    syncThreshold: 32_768,
     globalDecompression: false,
   });
   if (context.rateLimits) await app.register(rateLimit, { global: false });

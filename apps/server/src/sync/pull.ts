@@ -1,34 +1,36 @@
 import {
   COLUMNS,
   COMMUNITY_COLUMN,
-  ENTITIES,
   packTables,
+  perTable,
   toTimestamp,
   type PullReply,
-  type Table,
   type Tables,
 } from '@ngo/domain';
 import type { Context } from '../context';
-import { selectColumns } from '../database/columns';
-import type { Database } from '../database/schema';
+import { parseColumns, selectColumns } from '../database/columns';
+import { reusable } from '../database/reusable';
 import type { Caller } from '../http/caller';
 import { formatCursor } from './cursor';
 import { openRound } from './round';
-import { findStretch, type Stretch } from './stretch';
+import { findStretch } from './stretch';
 
-function readColumns(db: Database, orgId: string, table: Table, stretch: Stretch) {
-  const { from, to, communities } = stretch;
-  const communityColumn = communities && COMMUNITY_COLUMN[table];
-  const hidden = (communities && ENTITIES[table].privateColumns) ?? [];
-  const rows = db
-    .selectFrom(table)
-    .where('org_id', '=', orgId)
-    .$if(!!communityColumn, (query) => query.where(communityColumn ?? '', 'in', communities ?? []))
-    .where('seq', '>', from)
-    .where('seq', '<=', to);
-  const shown = COLUMNS[table].filter((column) => !hidden.includes(column));
-  return selectColumns(db, rows, shown);
-}
+const selectStretch = perTable(({ privateColumns }, table) =>
+  reusable((db, orgId: string, from: number, to: number, communities?: string[]) => {
+    const communityColumn = communities && COMMUNITY_COLUMN[table];
+    const hidden = (communities && privateColumns) ?? [];
+    const rows = db
+      .selectFrom(table)
+      .where('org_id', '=', orgId)
+      .$if(!!communityColumn, (query) =>
+        query.where(communityColumn ?? '', 'in', communities ?? []),
+      )
+      .where('seq', '>', from)
+      .where('seq', '<=', to);
+    const shown = COLUMNS[table].filter((column) => !hidden.includes(column));
+    return selectColumns(db, rows, shown);
+  }),
+);
 
 /** One page of the rows that a device lacks. A row written meanwhile comes in the next round. */
 export async function pull(
@@ -38,9 +40,11 @@ export async function pull(
 ): Promise<PullReply> {
   const round = await openRound(db, caller, since, mark);
   const stretch = await findStretch(db, round, limit);
+  const { from, to, communities } = stretch;
   const tables: Tables = {};
   for (const table of stretch.tables) {
-    tables[table] = await readColumns(db, round.orgId, table, stretch);
+    const found = await selectStretch[table](db, round.orgId, from, to, communities);
+    tables[table] = parseColumns(found);
   }
 
   const { done, horizon } = round.cursor;

@@ -1,4 +1,5 @@
 import { TABLES, type PullReply, type Table } from '@ngo/domain';
+import { reusable } from '../database/reusable';
 import type { Database } from '../database/schema';
 import type { Round } from './round';
 
@@ -12,23 +13,51 @@ export interface Stretch {
   departed?: PullReply['departed'];
 }
 
+const selectDepartures = reusable(
+  (db, orgId: string, from: number, to: number, communities?: string[]) =>
+    db
+      .selectFrom('history')
+      .select(['table_name', 'row_id'])
+      .where('org_id', '=', orgId)
+      .where('seq', '>', from)
+      .where('seq', '<=', to)
+      .where('left_community', 'is not', null)
+      .$if(!!communities, (query) => query.where('left_community', 'in', communities ?? [])),
+);
+
 async function readDepartures(db: Database, round: Round, from: number, to: number) {
   const isAdmin = round.cursor.role === 'admin';
   if (!isAdmin && round.settled.length === 0) return undefined;
-  const entries = await db
-    .selectFrom('history')
-    .select(['table_name', 'row_id'])
-    .where('org_id', '=', round.orgId)
-    .where('seq', '>', from)
-    .where('seq', '<=', to)
-    .where('left_community', 'is not', null)
-    .$if(!isAdmin, (query) => query.where('left_community', 'in', round.settled))
-    .execute();
+  const left = isAdmin ? undefined : round.settled;
+  const entries = await selectDepartures(db, round.orgId, from, to, left);
   if (entries.length === 0) return undefined;
   const departed: PullReply['departed'] = {};
   for (const { table_name, row_id } of entries) (departed[table_name] ??= []).push(row_id);
   return departed;
 }
+
+const countWrites = reusable(
+  (db, orgId: string, from: number, end: number, limit: number, audiences?: string[]) => {
+    const writes = db
+      .selectFrom('history')
+      .select(['seq', 'table_name'])
+      .where('org_id', '=', orgId)
+      .$if(!!audiences, (query) => query.where('audience', 'in', audiences ?? []))
+      .where('seq', '>', from)
+      .where('seq', '<=', end)
+      // For a field worker `+ 0` keeps the planner on the audience index, off other communities.
+      .orderBy((order) => (audiences ? order('seq', '+', 0) : order.ref('seq')))
+      .limit(limit);
+    return db
+      .selectFrom(writes.as('writes'))
+      .select(({ fn }) => [
+        'table_name',
+        fn.countAll<number>().as('count'),
+        fn.max('seq').as('last'),
+      ])
+      .groupBy('table_name');
+  },
+);
 
 /** Up to this many writes, looking up their tables is cheaper than asking every table. */
 const FEW_WRITES = 500;
@@ -44,22 +73,7 @@ async function scanHistory(
   if (!audiences && end - from > FEW_WRITES) {
     return { to: Math.min(end, from + limit), tables: TABLES };
   }
-  const writes = db
-    .selectFrom('history')
-    .select(['seq', 'table_name'])
-    .where('org_id', '=', orgId)
-    .$if(!!audiences, (query) => query.where('audience', 'in', audiences ?? []))
-    .where('seq', '>', from)
-    .where('seq', '<=', end)
-    // For a field worker `+ 0` keeps the planner on the audience index, off other communities.
-    .orderBy((order) => (audiences ? order('seq', '+', 0) : order.ref('seq')))
-    .limit(limit);
-  const perTable = await db
-    .selectFrom(writes.as('writes'))
-    .select(({ fn }) => ['table_name', fn.countAll<number>().as('count'), fn.max('seq').as('last')])
-    .groupBy('table_name')
-    .execute();
-
+  const perTable = await countWrites(db, orgId, from, end, limit, audiences);
   const isFull = perTable.reduce((sum, { count }) => sum + count, 0) === limit;
   const to = isFull ? Math.max(...perTable.map(({ last }) => last)) : end;
   return { to, tables: perTable.map((entry) => entry.table_name) };

@@ -48,7 +48,7 @@ type AnyTableRows = {
   [T in Table]: RowMeta & FieldValues<T> & (typeof described)[T]['derived'];
 };
 
-function perTable<T>(derive: (entity: Entity, table: Table) => T): Record<Table, T> {
+export function perTable<T>(derive: (entity: Entity, table: Table) => T): Record<Table, T> {
   const entries = TABLES.map((table) => [table, derive(ENTITIES[table], table)]);
   return Object.fromEntries(entries) as Record<Table, T>;
 }
