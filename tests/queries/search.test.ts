@@ -1,6 +1,7 @@
 import { foldText } from '@ngo/domain';
 import { countRequests, listRequests, searchFamilies } from '@ngo/offline';
 import { expect, test } from 'vitest';
+import { dropRows, putRows } from '../../packages/offline/src/store/rows';
 import { startWorld, syncAll } from '../sync/support';
 import { EVERYTHING, Tables } from './support';
 
@@ -34,7 +35,7 @@ test('search finds what reading every row finds, however the rows have changed',
   await tables.add('service_requests', 200, request);
 
   for (let round = 0; round < 6; round++) {
-    if (round > 0) await tables.addBlocks();
+    if (round > 0) await tables.extendIndex();
     await tables.stir('households', household);
     await tables.stir('members', member);
     await tables.stir('service_requests', request);
@@ -92,6 +93,24 @@ test('search finds what reading every row finds, however the rows have changed',
   }
 });
 
+test('a row that takes the rowid of a removed one is found', async () => {
+  const tables = await Tables.open(4);
+  const add = async (table, count, values) =>
+    (await tables.add(table, count, () => ({ deleted: false, ...values }))).at(-1);
+  const replaceLast = async (table, values) => {
+    const last = await add(table, 32, {});
+    await putRows(tables.sql, table, [last]);
+    await tables.extendIndex();
+    await putRows(tables.sql, table, [last]);
+    await dropRows(tables.sql, table, [last.id]);
+    return [(await add(table, 1, values)).id];
+  };
+  const household = await replaceLast('households', { head_name: 'Asha' });
+  expect(ids(await searchFamilies(tables.sql, EVERYTHING, { text: 'asha' }))).toEqual(household);
+  const request = await replaceLast('service_requests', { description: 'Roof' });
+  expect(ids(await listRequests(tables.sql, EVERYTHING, { search: 'roof' }))).toEqual(request);
+});
+
 test('search follows unsent changes, and keeps no name of a community that was taken away', async () => {
   const { admin, worker, north, south, home, assign } = await startWorld();
   const addFamilies = (community_id) =>
@@ -106,7 +125,11 @@ test('search follows unsent changes, and keeps no name of a community that was t
   const read = (query) => worker.workspace.store.read(query);
   const found = async (text) => ids(await read((sql) => searchFamilies(sql, EVERYTHING, { text })));
   const traces = () =>
-    read((sql) => sql.all(`select 1 from search_blocks where instr(text, 'asha')`));
+    read((sql) =>
+      sql.all(
+        `select 1 from (select text from search_blocks union all select text from request_texts) where instr(text, 'asha')`,
+      ),
+    );
   expect(await found('asha')).toEqual([home]);
 
   await worker.edit('households', home, { head_name: 'Lata Devi' });

@@ -1,7 +1,7 @@
 import { selectRows } from '@ngo/offline';
 import Database from 'better-sqlite3';
 import { dropRows, putRows } from '../../packages/offline/src/store/rows';
-import { addSearchBlocks } from '../../packages/offline/src/store/searchBlocks';
+import { extendSearchIndex } from '../../packages/offline/src/store/searchIndex';
 import { Store } from '../../packages/offline/src/store/store';
 import { Random } from '../simulation/random';
 import { sqlitePort } from '../support/sqlitePort';
@@ -20,7 +20,7 @@ export class Tables extends Random {
 
   maybe = (percent, value) => (this.chance(percent) ? value : null);
   live = (table) => selectRows(this.sql, table, { orderBy: 'r.rowid' });
-  addBlocks = () => addSearchBlocks(this.sql);
+  extendIndex = () => extendSearchIndex(this.sql);
 
   /** A tenth of the rows are deleted ones. */
   async add(table, count, make) {
@@ -44,7 +44,7 @@ export class Tables extends Random {
       table,
       changed.map((row) => ({ ...row, ...make() })),
     );
-    if (this.chance(50)) await this.addBlocks();
+    if (this.chance(50)) await this.extendIndex();
     const gone = [...changed.slice(this.below(3)), ...some(this.below(2))];
     if (this.chance(50))
       await dropRows(

@@ -20,7 +20,7 @@ export * from './rules/links';
 export * from './rules/merge';
 export * from './rules/family';
 export * from './rules/moves';
-export { keysLike, keysWithASlip, nameKey } from './rules/names';
+export { keysLike, keysWithASlip, nameKey, nameKeys } from './rules/names';
 export * from './rules/permissions';
 export * from './rules/plan';
 export * from './rules/refusal';

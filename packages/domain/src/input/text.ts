@@ -1,4 +1,4 @@
-const ASCII = /^[ -~]*$/;
+const ASCII = /^[ -~\n]*$/;
 const DIGIT = /\p{Nd}/u;
 // Control characters and lone surrogates cannot be stored; the rest are invisible direction marks.
 const UNSTORABLE = /[^\P{Cc}\n\t]|\p{Cs}|[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/gu;

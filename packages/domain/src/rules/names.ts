@@ -1,17 +1,24 @@
 import { foldText } from '../input/text';
 
-/** The same for a name in any word order, and in the usual spellings of one sound. */
-export function nameKey(name: string): string {
-  const sounds = foldText(name)
+/**
+ * A key for each line, the same for a name in any word order and in the usual spellings of one
+ * sound. Many lines at once take far less time than each by itself.
+ */
+export function nameKeys(lines: string): string[] {
+  return foldText(lines)
     .replaceAll('ee', 'i')
     .replaceAll('oo', 'u')
     .replaceAll('w', 'v')
     .replaceAll('y', 'i')
     .replace(/([bdgjkpst])h/g, '$1')
     .replace(/(\p{L})h\b/gu, '$1')
-    .replace(/(\p{L})\1+/gu, '$1');
-  return (sounds.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).sort().join(' ');
+    .replace(/(\p{L})\1+/gu, '$1')
+    .replace(/[^\p{L}\p{M}\p{N} \n]/gu, ' ')
+    .split('\n')
+    .map((line) => line.split(' ').sort().join(' ').trimStart());
 }
+
+export const nameKey = (name: string) => nameKeys(name).join(' ');
 
 /** One letter added, dropped or swapped with the next, or in a longer word replaced. */
 function isOneSlip(a: string, b: string) {

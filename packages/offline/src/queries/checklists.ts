@@ -39,7 +39,7 @@ export function listChecklist(
     from members m
     where m.community_id = ? and m.deleted = 0 and ${found.sql}
       and (m.presence = 'present' or m.id in (${selectTicked(checklist)}))
-    order by m.search, m.rowid limit ? offset ?`,
+    order by m.search, m.phone, m.id_number, m.rowid limit ? offset ?`,
     [communityId, ...found.params, checklist.ownerId, page.limit, page.offset],
   );
 }

@@ -5,6 +5,7 @@ import {
   likelyMatches,
   likelyPairs,
   nameKey,
+  nameKeys,
   phoneKey,
   type Mergeable,
   type Person,
@@ -80,10 +81,10 @@ async function readNamesakes(sql: Reader, table: Mergeable, communityId: string)
     from ${table} where community_id = ? and deleted = 0`,
     [communityId],
   );
-  const names = all?.names?.split('\n') ?? [];
+  const keys = nameKeys(all?.names ?? '');
   const namesakes = new Map<string, number[]>();
   (JSON.parse(all?.rowids ?? '[]') as number[]).forEach((rowid, index) => {
-    const key = nameKey(names[index] ?? '');
+    const key = keys[index] ?? '';
     namesakes.set(key, [...(namesakes.get(key) ?? []), rowid]);
   });
   return namesakes;

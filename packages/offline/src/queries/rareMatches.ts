@@ -1,4 +1,4 @@
-import { ROWS_A_BLOCK, lastBlockedRowid, type BlockedTable } from '../store/searchBlocks';
+import { ROWS_A_BLOCK, lastBlockedRowid, type FamilyTable } from '../store/searchIndex';
 import type { Reader } from '../store/store';
 import { matches, where, type Condition } from './select';
 
@@ -8,7 +8,7 @@ import { matches, where, type Condition } from './select';
  */
 export async function rareMatches(
   sql: Reader,
-  table: BlockedTable,
+  table: FamilyTable,
   column: string,
   typed: string,
 ): Promise<Condition | null> {

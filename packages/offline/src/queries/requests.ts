@@ -51,7 +51,7 @@ function assignedTo(community: string) {
     where a.user_id = u.id and a.community_id = ${community} and a.deleted = 0)`;
 }
 
-async function conditionOf(sql: Reader, filter: RequestFilter) {
+function conditionOf(filter: RequestFilter) {
   const { status, ownedBy, overdueOn, age } = filter;
   const equals = (column: string, value?: string) => value && where(`r.${column} = ?`, value);
   // Only the first spelling uses the queue's index, which one beneficiary's list must not walk.
@@ -78,16 +78,16 @@ async function conditionOf(sql: Reader, filter: RequestFilter) {
     overdueOn && allOf(isActive, where('r.due_date < ?', overdueOn)),
     age?.min !== undefined && aged('>=', age.now, age.min),
     age?.max !== undefined && aged('<', age.now, age.max + 1),
-    await requestMatches(sql, filter.search ?? ''),
+    requestMatches(filter.search ?? ''),
   );
 }
 
 /** Open before closed, then urgent and oldest first. */
-export async function listRequests(sql: Reader, page: Page, filter: RequestFilter) {
+export function listRequests(sql: Reader, page: Page, filter: RequestFilter) {
   const openFirst = filter.status ? '' : 'r.closed_at is not null,';
   return selectRows<'service_requests', Names>(sql, 'service_requests', {
     extra: NAMES,
-    where: await conditionOf(sql, filter),
+    where: conditionOf(filter),
     orderBy: `${openFirst} r.priority <> 'urgent', r.created_at, r.id`,
     page,
   });
@@ -99,7 +99,7 @@ export function firstRequests(sql: Reader, limit: number, filter: RequestFilter)
 
 /** How many requests of each status pass the other filters. */
 export async function countRequests(sql: Reader, filter: RequestFilter) {
-  const { sql: condition, params } = await conditionOf(sql, { ...filter, status: undefined });
+  const { sql: condition, params } = conditionOf({ ...filter, status: undefined });
   const rows = await sql.all<{ status: RequestStatus; count: number }>(
     `select r.status, count(*) as count from service_requests r
     where r.deleted = 0 and ${condition} group by r.status`,

@@ -11,7 +11,7 @@ import { beneathOverlays } from '../outbox/layers';
 import { rowKey } from '../outbox/rowKey';
 import type { Sql } from '../ports';
 import { IN_LIST, dropRows, putSynced } from '../store/rows';
-import { addSearchBlocks, dropSearchBlocks } from '../store/searchBlocks';
+import { extendSearchIndex, clearSearchIndex } from '../store/searchIndex';
 import { writeSettings } from '../store/settings';
 
 /** Removes what a field worker may not see, and what is about to arrive afresh. */
@@ -54,6 +54,6 @@ export async function applyPage(sql: Sql, page: PullReply) {
   const touched = scope ? undefined : () => rowsTouchedBy(tables, departed);
   // By the last page, all that the server accepted from this device has come back, or left its scope.
   await beneathOverlays(sql, updateServerRows, { dropAccepted: !page.has_more, touched });
-  if (scope || departed) await dropSearchBlocks(sql);
-  if (!page.has_more) await addSearchBlocks(sql);
+  if (scope || departed) await clearSearchIndex(sql);
+  if (!page.has_more) await extendSearchIndex(sql);
 }

@@ -1,6 +1,10 @@
 const live = (name: string, table: string, key: string) =>
   `create index ${name} on ${table} (${key}) where deleted = 0`;
 
+// SQLite gives the highest rowids out again once their rows are gone, so nothing may cover them.
+const lastKept = (table: string) =>
+  `min(old.rowid - 1, (select coalesce(max(rowid), 0) from ${table}))`;
+
 export const screenIndexes = [
   ...[
     'households_by_community_id_deleted_search',
@@ -14,7 +18,7 @@ export const screenIndexes = [
   ].map((name) => `drop index ${name}`),
   live('households_in_name_order', 'households', 'search'),
   live('households_by_community', 'households', 'community_id, search'),
-  live('members_by_community', 'members', 'community_id, search'),
+  live('members_by_community', 'members', 'community_id, search, phone, id_number'),
   live(
     'service_records_reach',
     'service_records',
@@ -33,11 +37,16 @@ export const screenIndexes = [
   `create table search_blocks (
     source text not null, last_rowid integer not null, text blob not null,
     primary key (source, last_rowid))`,
-  // SQLite gives the highest rowids out again once their rows are gone, so no block may cover them.
-  ...['households', 'members', 'service_requests'].map(
-    (table) => `create trigger ${table}_reopen_blocks after delete on ${table} begin
-      delete from search_blocks where source = '${table}'
-        and last_rowid > min(old.rowid - 1, (select coalesce(max(rowid), 0) from ${table}));
+  `create table request_texts (
+    request_rowid integer primary key, service_type_id, text not null)`,
+  ...Object.entries({ households: 'household_id', members: 'member_id' }).map(
+    ([table, link]) => `create trigger ${table}_leave_search after delete on ${table} begin
+      delete from search_blocks where source = '${table}' and last_rowid > ${lastKept(table)};
+      delete from request_texts
+        where request_rowid >= (select min(+rowid) from service_requests where ${link} = old.id);
     end`,
   ),
+  `create trigger service_requests_leave_search after delete on service_requests begin
+    delete from request_texts where request_rowid > ${lastKept('service_requests')};
+  end`,
 ];
