@@ -2,7 +2,7 @@ import { v7 as timeOrderedId } from 'uuid';
 import type { AuthContext } from './auth/authContext';
 import { randomCode } from './auth/codes';
 import { passwordHasher, type PasswordCost } from './auth/passwords';
-import { loadSigningKey } from './auth/tokens';
+import { loadSigningKey, verifiedTokens } from './auth/tokens';
 import { openDatabase } from './database/open';
 import { buildApp, type HttpOptions } from './http/app';
 import { smtpMailer, type MailSettings } from './mail/mailer';
@@ -29,6 +29,7 @@ export async function createServer(options: ServerOptions) {
     now: options.now ?? Date.now,
     newId: options.newId ?? (() => timeOrderedId()),
     signingKey: await loadSigningKey(db, options.signingKey),
+    verifiedTokens: verifiedTokens(),
     passwords: passwordHasher(options.passwordCost ?? 'full'),
     setupCode: options.setupCode ?? randomCode(5),
     rateLimits: options.rateLimits ?? true,

@@ -1,6 +1,7 @@
 import { createHash, randomBytes, subtle } from 'node:crypto';
 import { DAY, MINUTE, toTimestamp } from '@ngo/domain';
 import { SignJWT, jwtVerify } from 'jose';
+import { LruMap } from 'toad-cache';
 import type { Database } from '../database/schema';
 import { claimState, readState } from '../database/serverState';
 import { ApiError } from '../http/apiError';
@@ -39,8 +40,18 @@ export async function issueTokens({ signingKey, now }: AuthContext, signIn: Sign
   };
 }
 
-export async function readToken({ signingKey, now }: AuthContext, kind: TokenKind, token: string) {
+/** Tokens whose signature has been checked. Whether one still counts is asked at every request. */
+export const verifiedTokens = () => new LruMap<{ signIn: SignIn; expiresAt: number }>(10_000);
+
+export async function readToken(context: AuthContext, kind: TokenKind, token: string) {
+  const { signingKey, verifiedTokens: known, now } = context;
+  const seen = known.get(`${kind} ${token}`);
+  if (seen && now() < seen.expiresAt) return seen.signIn;
+
   const expected = { algorithms: ['HS256'], audience: kind, currentDate: new Date(now()) };
   const verified = await jwtVerify<{ signIn: SignIn }>(token, signingKey, expected).catch(() => {});
-  return verified?.payload.signIn;
+  if (!verified) return undefined;
+  const { signIn, exp = 0 } = verified.payload;
+  known.set(`${kind} ${token}`, { signIn, expiresAt: exp * 1_000 });
+  return signIn;
 }

@@ -1,7 +1,7 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import type { Database } from './schema';
 
-/** Long lists are rare, and each length would leave a query of their own behind. */
+/** Long lists are rare, and each length would leave a query of its own behind. */
 const MOST_VALUES = 32;
 
 /** Stands for a value while its query is built. */
@@ -27,9 +27,13 @@ export function reusable<Args extends (string | number | string[] | undefined)[]
   };
 
   return async (db: Database, ...args: Args): Promise<Row[]> => {
-    const kinds = args.map((arg) => (Array.isArray(arg) ? arg.length : typeof arg));
-    const shape = `${db.getExecutor().adapter.constructor.name} ${kinds.join()}`;
-    const values = args.flat().filter((value) => value !== undefined);
+    let shape = db.getExecutor().adapter.constructor.name;
+    const values: (string | number)[] = [];
+    for (const arg of args) {
+      shape += ` ${Array.isArray(arg) ? arg.length : typeof arg}`;
+      if (Array.isArray(arg)) for (const value of arg) values.push(value);
+      else if (arg !== undefined) values.push(arg);
+    }
     const query = compiled.get(shape) ?? compile(db, args);
     if (values.length <= MOST_VALUES) compiled.set(shape, query);
     const parameters = query.parameters.map((it) => (it instanceof Slot ? values[it.place] : it));

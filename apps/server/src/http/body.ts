@@ -1,5 +1,4 @@
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
+import { gunzipSync } from 'node:zlib';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from './apiError';
 
@@ -18,7 +17,7 @@ export function tooLarge({ routeOptions }: FastifyRequest) {
   );
 }
 
-async function decompress(request: FastifyRequest, sent: Buffer) {
+function decompress(request: FastifyRequest, sent: Buffer) {
   const { 'content-encoding': encoding = 'identity', 'content-type': type = '' } = request.headers;
   if (!/^(gzip|identity)$/i.test(encoding)) {
     throw new ApiError(415, 'invalid', 'Send JSON, either plain or compressed with gzip.');
@@ -26,7 +25,7 @@ async function decompress(request: FastifyRequest, sent: Buffer) {
   // Android strips Content-Encoding from a binary body, so the app says it with the type.
   if (!/^gzip$/i.test(encoding) && !/^application\/gzip/i.test(type)) return sent;
   try {
-    return await promisify(gunzip)(sent, { maxOutputLength: request.routeOptions.bodyLimit });
+    return gunzipSync(sent, { maxOutputLength: request.routeOptions.bodyLimit });
   } catch (error) {
     if (error instanceof RangeError) throw tooLarge(request);
     throw new ApiError(400, 'invalid', 'The body is not valid gzip.');
@@ -54,7 +53,7 @@ function checkShape(json: Buffer) {
 
 export async function parseBody(request: FastifyRequest, sent: Buffer): Promise<unknown> {
   if (sent.length === 0) return undefined;
-  const json = await decompress(request, sent);
+  const json = decompress(request, sent);
   checkShape(json);
   try {
     return JSON.parse(json.toString());

@@ -68,7 +68,8 @@ async function planUpsert(
 
   const patch: Values = stored ? changed : newRow(table, id, values, { userId: actor.id, at });
   if (stored?.deleted) Object.assign(patch, values, { deleted: false });
-  const community = await checkLinks(plan.source, table, { ...stored, ...patch }, patch);
+  const patched = () => (stored ? { ...stored, ...patch } : patch);
+  const community = await checkLinks(plan.source, table, patched(), patch);
   const moved = COMMUNITY_COLUMN[table] === 'community_id' && community !== stored?.community_id;
   if (community && moved) patch.community_id = community;
   if ('age_approx' in changed) {
@@ -76,7 +77,7 @@ async function planUpsert(
   }
   plan.write(table, id, patch);
 
-  const row = { ...stored, ...patch };
+  const row = patched();
   if (stored && community && moved) {
     await checkMovable(plan, table, id);
     await planCommunityMove(plan, table, id, community);
