@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
-import { PROTOCOL, PROTOCOL_HEADER, pullReply } from '@ngo/domain';
+import { LIMITS, PROTOCOL, PROTOCOL_HEADER, pullReply } from '@ngo/domain';
 import { expect, test, vi } from 'vitest';
 import { httpClient, refusal, upsert } from './support/client';
 import { startOrganization } from './support/server';
@@ -56,6 +56,18 @@ test('numbers and text come back to the last digit and character', async () => {
   );
   const pulled = (await admin.pull()).households.sort((a, b) => a.head_name - b.head_name);
   expect(pulled).toMatchObject(sent);
+});
+
+test('long notes make pages shorter, so that a phone can hold one', async () => {
+  const { admin, worker, north } = await startOrganization();
+  const ops = households(north, 200);
+  for (const { payload, row_id } of ops) payload.notes = row_id.padEnd(10_000, 'र');
+  await admin.push(...ops);
+  for (const user of [admin, worker]) {
+    const { tables } = await user.ok('GET', '/sync/pull?limit=25000');
+    expect(Buffer.byteLength(JSON.stringify(tables))).toBeLessThan(LIMITS.pageNoteBytes);
+    expect((await user.pull('', 25_000)).households).toHaveLength(200);
+  }
 });
 
 test('a page is compressed, never cached, and has the agreed shape', async () => {

@@ -5,5 +5,6 @@ export const LIMITS = {
   pushOperations: 1_000,
   pushBytes: 10 * 1024 * 1024,
   pageRows: 25_000,
+  pageNoteBytes: 4 * 1024 * 1024,
   waitSeconds: 55,
 } as const;

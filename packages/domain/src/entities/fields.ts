@@ -22,6 +22,7 @@ export interface Field<T extends Value = Value> {
   link?: Link;
   /** The values of a choice. */
   options?: readonly string[];
+  isNote?: boolean;
 }
 
 const isBlank = (input: unknown) =>
@@ -78,7 +79,10 @@ export const name = (whenBlank = 'Enter a name.') =>
 export const line = () =>
   textField({ value: '' }, (text) => atMost(LIMITS.lineCharacters, cleanLine(text)));
 
-export const note = () => textField({ value: '' }, (text) => atMost(LIMITS.noteCharacters, text));
+export const note = (): Field<string> => ({
+  ...textField({ value: '' }, (text) => atMost(LIMITS.noteCharacters, text)),
+  isNote: true,
+});
 
 export const identifier = () =>
   textField({ value: '' }, (text) => atMost(LIMITS.nameCharacters, toAsciiDigits(cleanLine(text))));
