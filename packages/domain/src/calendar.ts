@@ -4,23 +4,22 @@ export const DAY = 24 * HOUR;
 
 const dayFormats = new Map<string, Intl.DateTimeFormat>();
 
-/** The calendar day, as `YYYY-MM-DD`, that a moment falls on in a time zone. */
+const dayFormat = (timeZone?: string) =>
+  new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+
+/**
+ * The calendar day, as `YYYY-MM-DD`, that a moment falls on in a time zone. An old phone lacks newer
+ * names such as Europe/Kyiv. It goes by its own zone then, since every save needs today's date.
+ */
 export function dayIn(timeZone: string, moment: number): string {
-  const format =
-    dayFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
+  const format = dayFormats.get(timeZone) ?? dayFormat(isTimeZone(timeZone) ? timeZone : undefined);
   dayFormats.set(timeZone, format);
   return format.format(moment).replace(/^(\d+)\/(\d+)\/(\d+)$/, '$3-$1-$2');
 }
 
 export function isTimeZone(name: string): boolean {
   try {
-    dayIn(name, 0);
+    dayFormat(name);
     return true;
   } catch {
     return false;
