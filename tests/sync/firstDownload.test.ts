@@ -58,3 +58,21 @@ test('the indexes return when the app starts after dying in the download', async
   await phone.launch();
   expect(indexesOf(phone)).toEqual(all);
 });
+
+test('a download that filled the disk leaves the app able to open, and ends once there is room', async () => {
+  const { phone, all, seen } = await startDownload((page) => page === 3 && new Promise(() => {}));
+  void phone.sync();
+  await vi.waitFor(() => expect(seen[2]).toBeLessThan(all.length));
+  const [file] = phone.files.values();
+  file.exec('vacuum; pragma max_page_count = 1');
+
+  await phone.launch();
+  expect(await phone.rows('communities')).toHaveLength(2);
+  await phone.sync();
+  expect(phone.status.problem.code).toBe('storage');
+
+  file.exec('pragma max_page_count = 100000');
+  await phone.sync();
+  expect(indexesOf(phone)).toEqual(all);
+  expect(await phone.rows('members')).toHaveLength(40);
+});

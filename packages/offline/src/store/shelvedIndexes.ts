@@ -12,7 +12,7 @@ export async function shelveIndexes(sql: Sql) {
     [...TABLES],
   );
   const shelved = await sql.all<{ name: string }>('select name from shelved_indexes');
-  const drops = shelved.map(({ name }) => `drop index "${name}"`);
+  const drops = shelved.map(({ name }) => `drop index if exists "${name}"`);
   await sql.exec([...drops, FILLING_CACHE].join(';'));
 }
 

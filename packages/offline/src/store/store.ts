@@ -32,9 +32,8 @@ export class Store {
         if (applied > migrations.length) {
           throw new Error('This data was saved by a newer version of the app. Update the app.');
         }
-        // The app may have died in the middle of a first download.
-        if (applied > MIGRATIONS.indexOf(shelvedIndexes)) await rebuildIndexes(sql);
         if (applied === migrations.length) return;
+        if (applied > MIGRATIONS.indexOf(shelvedIndexes)) await rebuildIndexes(sql);
         const statements = migrations.slice(applied).flat();
         await sql.exec([...statements, `pragma user_version = ${migrations.length}`].join(';\n'));
       });
@@ -42,6 +41,9 @@ export class Store {
       await sql.close();
       throw error;
     }
+    // A first download may have been cut short. If it filled the disk, the user must still get in
+    // to send their changes or sign out, and the next pull tells them and tries again.
+    await store.write(rebuildIndexes, { quiet: true }).catch(() => {});
     return store;
   }
 
