@@ -1,6 +1,6 @@
 import type { Cell } from '@ngo/domain';
 
-/** One SQLite connection. The engine makes one call at a time and runs its own transactions. */
+/** One SQLite connection. The engine runs its own transactions, and only reads may overlap. */
 export interface Sql {
   exec(sql: string): Promise<void>;
   run(sql: string, params?: Cell[]): Promise<void>;

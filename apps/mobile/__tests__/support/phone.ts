@@ -11,6 +11,8 @@ export const phone = {
   folder: '',
   keychain: new Map(),
   connections: [],
+  /** Prepared statements that have not been finalized. */
+  statements: new Set(),
   diskFull: false,
   /** Null means that location permission is denied. */
   position: null,
@@ -22,6 +24,7 @@ export const phone = {
   reset() {
     const folder = mkdtempSync(join(tmpdir(), 'ngo-phone-'));
     Object.assign(phone, { folder, keychain: new Map(), diskFull: false, position: null });
+    phone.statements.clear();
     phone.setOnline(true);
     resetSystem();
   },
@@ -69,8 +72,9 @@ export const sqlite = {
       closeAsync: async () => void database.close(),
       async prepareAsync(sql) {
         const statement = database.prepare(sql);
+        phone.statements.add(statement);
         return {
-          finalizeAsync: async () => {},
+          finalizeAsync: async () => void phone.statements.delete(statement),
           async executeAsync(params) {
             if (phone.diskFull && !statement.readonly) throw new Error('database or disk is full');
             const rows = statement.reader ? statement.all(params) : (statement.run(params), []);

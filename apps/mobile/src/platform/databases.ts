@@ -9,6 +9,8 @@ const keyName = (name: string) => `database-key.${name}`;
 async function cipherKey(name: string): Promise<string> {
   const stored = await secrets.get(keyName(name));
   if (stored) return stored;
+  // An iPhone's backup holds the file but not its key. Nothing can read it, and it would block sign-in.
+  await deleteDatabaseAsync(name).catch(() => undefined);
   const key = Array.from(getRandomBytes(32), (byte) => byte.toString(16).padStart(2, '0')).join('');
   await secrets.set(keyName(name), key);
   return key;

@@ -21,8 +21,9 @@ export async function connect(file: string, pragmas: string) {
 
   /** Reads to the end also after a write, since an unfinished statement would hold its lock. */
   async function all<Row>(sql: string, params: Params = []): Promise<Row[]> {
-    const statement = kept.get(sql) ?? (await database.prepareAsync(sql));
+    const idle = kept.get(sql);
     kept.delete(sql);
+    const statement = idle ?? (await database.prepareAsync(sql));
     let rows: Row[];
     try {
       rows = await (await statement.executeAsync<Row>([...params])).getAllAsync();
@@ -30,7 +31,9 @@ export async function connect(file: string, pragmas: string) {
       await finalize(statement);
       throw error;
     }
-    kept.set(sql, statement);
+    // Calls that overlap have a statement each, and only one is kept.
+    if (kept.has(sql)) await finalize(statement);
+    else kept.set(sql, statement);
     await keepOnly(KEPT_STATEMENTS);
     return rows;
   }
