@@ -55,7 +55,11 @@ function matchingMembers(sql: Reader, householdIds: string[], text: string) {
   const addsAWord = searchTerms(text).map((word) =>
     allOf(matches(word), within('not (', matches(word, household))),
   );
-  return selectRows(sql, 'members', { where: allOf(inPage, anyOf(matches(text), ...addsAWord)) });
+  const found = allOf(inPage, anyOf(matches(text), ...addsAWord));
+  return sql.all<Pick<Row<'members'>, 'household_id' | 'name'>>(
+    `select household_id, name from members r where deleted = 0 and ${found.sql}`,
+    found.params,
+  );
 }
 
 /** Households by head's name, each with the names of its members that the text found. */
