@@ -1,6 +1,11 @@
 import type { Table } from '@ngo/domain';
 import { findRow, type Page, type Reader, type Shown } from '@ngo/offline';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  CancelledError,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Loadable, Paged } from '@/components';
 import { useDownloaded, useSession } from '@/context/session';
@@ -18,15 +23,25 @@ function useLocalOptions(query: unknown, args: unknown[]) {
   };
 }
 
+/** A query that nobody waits for by its turn is skipped, so that search keeps up with typing. */
+function useRead() {
+  const { store } = useSession().workspace;
+  return <T>(signal: AbortSignal, query: (sql: Reader) => Promise<T>) =>
+    store.readForScreen((sql) => {
+      if (signal.aborted) throw new CancelledError();
+      return query(sql);
+    });
+}
+
 /** Reads the device's database, and again whenever it changes. A query gives null for "nothing". */
 export function useLocalQuery<Args extends unknown[], Result>(
   query: (sql: Reader, ...args: Args) => Promise<Result>,
   ...args: NoInfer<Args>
 ): Loadable<Result> {
-  const { store } = useSession().workspace;
+  const read = useRead();
   const { data, error, refetch } = useQuery({
     ...useLocalOptions(query, args),
-    queryFn: () => store.read((sql) => query(sql, ...args)),
+    queryFn: ({ signal }) => read(signal, (sql) => query(sql, ...args)),
   });
   return { data, error, retry: () => void refetch() };
 }
@@ -50,13 +65,13 @@ export function usePagedQuery<Args extends unknown[], Item>(
   query: PagedQuery<Args, Item>,
   ...args: NoInfer<Args>
 ): Paged<Item> {
-  const { store } = useSession().workspace;
+  const read = useRead();
   const downloaded = useDownloaded();
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
     ...useLocalOptions(query, args),
     initialPageParam: 0,
-    queryFn: ({ pageParam: offset }) =>
-      store.read((sql) => query(sql, { offset, limit: PAGE_SIZE }, ...args)),
+    queryFn: ({ pageParam: offset, signal }) =>
+      read(signal, (sql) => query(sql, { offset, limit: PAGE_SIZE }, ...args)),
     getNextPageParam: (last, _, offset) => (last.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
   });
   const items = useMemo(() => data?.pages.flat(), [data]);

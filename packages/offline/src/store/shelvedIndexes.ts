@@ -16,6 +16,9 @@ export async function shelveIndexes(sql: Sql) {
   await sql.exec([...drops, FILLING_CACHE].join(';'));
 }
 
+export const hasShelvedIndexes = async (sql: Sql) =>
+  (await sql.all('select 1 from shelved_indexes limit 1')).length > 0;
+
 export async function rebuildIndexes(sql: Sql) {
   const shelved = await sql.all<{ sql: string }>('select sql from shelved_indexes');
   if (shelved.length === 0) return;

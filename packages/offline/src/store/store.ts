@@ -7,7 +7,7 @@ import { shelvedIndexes } from './migrations/004-shelved-indexes';
 import { sealedJournal } from './migrations/005-sealed-journal';
 import { screenIndexes } from './migrations/006-screen-indexes';
 import { READING_CACHE } from './pageCache';
-import { rebuildIndexes } from './shelvedIndexes';
+import { hasShelvedIndexes, rebuildIndexes } from './shelvedIndexes';
 
 const MIGRATIONS = [first, authSubject, largeOutbox, shelvedIndexes, sealedJournal, screenIndexes];
 
@@ -51,19 +51,18 @@ export class Store {
     return this.enqueue(() => query(this.sql));
   }
 
+  /** Without indexes a list can take minutes, so those that a download has shelved come back. */
+  readForScreen<T>(query: (sql: Reader) => Promise<T>): Promise<T> {
+    return this.enqueue(async () => {
+      if (await hasShelvedIndexes(this.sql)) await this.transaction(rebuildIndexes);
+      return query(this.sql);
+    });
+  }
+
   /** One transaction. A `quiet` one changes nothing that a query shows. */
   write<T>(work: (sql: Sql) => Promise<T>, { quiet = false } = {}): Promise<T> {
     return this.enqueue(async () => {
-      await this.sql.exec('begin');
-      let outcome: T;
-      try {
-        outcome = await work(this.sql);
-        await this.sql.exec('commit');
-      } catch (error) {
-        // On a full disk SQLite has rolled back by itself, and that first error is the one to tell.
-        await this.sql.exec('rollback').catch(() => {});
-        throw error;
-      }
+      const outcome = await this.transaction(work);
       if (!quiet) this.revision.set(this.revision.get() + 1);
       return outcome;
     });
@@ -77,6 +76,19 @@ export class Store {
       await this.sql.close();
       return seen;
     });
+  }
+
+  private async transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    await this.sql.exec('begin');
+    try {
+      const outcome = await work(this.sql);
+      await this.sql.exec('commit');
+      return outcome;
+    } catch (error) {
+      // On a full disk SQLite has rolled back by itself, and that first error is the one to tell.
+      await this.sql.exec('rollback').catch(() => {});
+      throw error;
+    }
   }
 
   private enqueue<T>(job: () => Promise<T>): Promise<T> {

@@ -52,7 +52,9 @@ export function ReportScreen() {
   // The file follows what the fields say now, even if they have not been shown yet.
   const share = useAction(async (chosen: Choice) => {
     setChoice(chosen);
-    await shareFile(reportFile(await store.read((sql) => funderReport(sql, filterOf(chosen)))));
+    await shareFile(
+      reportFile(await store.readForScreen((sql) => funderReport(sql, filterOf(chosen)))),
+    );
   });
 
   const header = (
