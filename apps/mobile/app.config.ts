@@ -49,6 +49,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/mark.png', color: brand.indigo }],
     'expo-background-task',
+    './no-device-transfer.js',
     '@react-native-community/datetimepicker',
     ['react-native-maps', { androidGoogleMapsApiKey: mapKey }],
     ...(firebase ? firebasePlugins : []),

@@ -18,6 +18,7 @@ function checkConfig({ mapKey, firebase }) {
   const cipher = android.gradleProperties.find(({ key }) => key === 'expo.sqlite.useSQLCipher');
 
   assert.equal(application.$['android:allowBackup'], 'false');
+  assert.equal(application.$['android:dataExtractionRules'], '@xml/no_device_transfer');
   assert.equal(cipher.value, 'true');
   assert.equal(ios.podfileProperties['expo.sqlite.useSQLCipher'], 'true');
   assert.match(ios.infoPlist.NSLocationWhenInUseUsageDescription, /Use my location/);
