@@ -54,7 +54,8 @@ export class Store {
   /** Without indexes a list can take minutes, so those that a download has shelved come back. */
   readForScreen<T>(query: (sql: Reader) => Promise<T>): Promise<T> {
     return this.enqueue(async () => {
-      if (await hasShelvedIndexes(this.sql)) await this.transaction(rebuildIndexes);
+      // On a full disk a slow screen is better than none.
+      if (await hasShelvedIndexes(this.sql)) await this.transaction(rebuildIndexes).catch(() => {});
       return query(this.sql);
     });
   }
