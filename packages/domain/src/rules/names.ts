@@ -23,7 +23,7 @@ export const nameKey = (name: string) => nameKeys(name).join(' ');
 /** One letter added, dropped or swapped with the next, or in a longer word replaced. */
 function isOneSlip(a: string, b: string) {
   const length = Math.max(a.length, b.length);
-  if (length < 4) return false;
+  if (length < 4 || Math.abs(a.length - b.length) > 1) return false;
   let at = 0;
   while (at < length && a[at] === b[at]) at++;
   const sameAfter = (inA: number, inB: number) => a.slice(at + inA) === b.slice(at + inB);

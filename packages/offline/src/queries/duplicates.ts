@@ -10,26 +10,23 @@ import {
   type Mergeable,
   type Person,
 } from '@ngo/domain';
+import { IN_LIST } from '../store/rows';
 import type { Reader } from '../store/store';
 import { where, within, type Condition, type Page } from './select';
 
-export interface Candidate extends Person {
+type Registered = Person & { created_at: string };
+
+interface Details {
   community: string;
   head_name: string;
   address: string;
-  created_at: string;
   registered_by: string | null;
 }
+export type Candidate = Registered & Details;
 
 const OWN = {
-  households: {
-    columns: 'r.head_name as name, null as household_id, null as id_number, null as birth_date',
-    household: 'r.id',
-  },
-  members: {
-    columns: 'r.name, r.household_id, r.id_number, r.birth_date',
-    household: 'r.household_id',
-  },
+  households: `'name', head_name, 'household_id', null, 'id_number', null, 'birth_date', null`,
+  members: `'name', name, 'household_id', household_id, 'id_number', id_number, 'birth_date', birth_date`,
 };
 
 /** Spelt exactly as in the indexes, which SQLite would otherwise not use. */
@@ -48,7 +45,7 @@ const hasNumber = (field: NumberField, row: string) =>
   `${row}.${field} is not null and ${NUMBER_KEYS[field](row)}`;
 
 /** Those with the given rowids, or with a number among what `keysOf` selects. The oldest first. */
-function readPeople(
+async function readPeople(
   sql: Reader,
   table: Mergeable,
   rowids: number[],
@@ -60,17 +57,29 @@ function readPeople(
       keysOf(field),
     ),
   );
-  return sql.all<Candidate>(
-    `select r.id, r.community_id, r.phone, r.created_at, r.trail, ${OWN[table].columns},
-      h.head_name, h.address,
-      (select name from communities where id = r.community_id) as community,
-      (select name from users where id = r.created_by) as registered_by
-    from ${table} r cross join households h on h.id = ${OWN[table].household}
-    where r.deleted = 0 and r.rowid in (
-      select value from json_each(?) ${byNumber.map((part) => part.sql).join(' ')})
-    order by r.created_at, r.id`,
+  // One value crosses from SQLite far sooner than many rows.
+  const [all] = await sql.all<{ people: string }>(
+    `select json_group_array(json_object('id', id, 'community_id', community_id, 'phone', phone,
+      'created_at', created_at, 'trail', trail, ${OWN[table]}) order by created_at, id) as people
+    from ${table} where deleted = 0 and rowid in (
+      select value from json_each(?) ${byNumber.map((part) => part.sql).join(' ')})`,
     [JSON.stringify(rowids), ...byNumber.flatMap(({ params }) => params)],
   );
+  return JSON.parse(all?.people ?? '[]') as Registered[];
+}
+
+/** Gives a function that adds what a screen tells of each of these few. */
+async function readDetails(sql: Reader, table: Mergeable, people: Person[]) {
+  const rows = await sql.all<Details & { id: string }>(
+    `select r.id, coalesce(h.head_name, '') as head_name, coalesce(h.address, '') as address,
+      (select name from communities where id = r.community_id) as community,
+      (select name from users where id = r.created_by) as registered_by
+    from ${table} r left join households h on h.id = r.${table === 'members' ? 'household_id' : 'id'}
+    where r.id ${IN_LIST}`,
+    [JSON.stringify(people.map(({ id }) => id))],
+  );
+  const details = new Map(rows.map((row) => [row.id, row]));
+  return <P extends Person>(person: P) => ({ ...person, ...(details.get(person.id) as Details) });
 }
 
 /** A community's rowids by `nameKey`. The names come from an index, and as one value. */
@@ -98,7 +107,8 @@ export async function findLikelyMatches(sql: Reader, table: Mergeable, person: P
   const alike = keysLike(nameKey(name), locals?.keys() ?? []);
   const namesakes = alike.flatMap((key) => locals?.get(key) ?? []);
   const people = await readPeople(sql, table, namesakes, (field) => where('?', keys[field]));
-  return likelyMatches(person, people).slice(0, 3);
+  const matches = likelyMatches(person, people).slice(0, 3);
+  return matches.map(await readDetails(sql, table, matches));
 }
 
 /** Pairs with at least one side in the community. The older record comes first in each. */
@@ -122,8 +132,15 @@ export async function listLikelyPairs(
       communityId,
     ),
   );
-  return likelyPairs(people)
+  const pairs = likelyPairs(people)
     .filter(({ first, second }) => [first.community_id, second.community_id].includes(communityId))
     .reverse()
     .slice(offset, offset + limit);
+  const shown = pairs.flatMap(({ first, second }) => [first, second]);
+  const detailed = await readDetails(sql, table, shown);
+  return pairs.map(({ first, second, by }) => ({
+    first: detailed(first),
+    second: detailed(second),
+    by,
+  }));
 }
