@@ -3,6 +3,9 @@ import { expect, test } from 'vitest';
 import { packTables, unpackTables } from '../src';
 
 const id = fc.mixedCase(fc.uuid());
+const time = fc
+  .date({ min: new Date(0), max: new Date('2200-01-01'), noInvalidDate: true })
+  .map((date) => date.toISOString());
 
 test('any rows come out of a page as they went in', () => {
   const members = fc.array(id, { minLength: 1, maxLength: 40 }).chain((known) =>
@@ -11,6 +14,8 @@ test('any rows come out of a page as they went in', () => {
         id,
         household_id: fc.constantFrom(...known),
         created_by: fc.constantFrom('server', known[0]),
+        created_at: time,
+        updated_at: fc.option(fc.oneof(time, fc.constant('2026-03-10T08:00:00.000Z'))),
         merged_into: fc.option(id),
         name: fc.string({ unit: 'grapheme' }),
         age_approx: fc.option(fc.nat(3)),

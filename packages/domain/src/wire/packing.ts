@@ -1,3 +1,4 @@
+import { toTimestamp } from '../calendar';
 import { LINKS } from '../entities/registry';
 import { TABLES, type Table } from '../entities/tables';
 
@@ -6,12 +7,17 @@ export type Cell = string | number | null;
 export type Columns = Record<string, Cell[]>;
 export type Tables<Column = Cell[]> = Partial<Record<Table, Record<string, Column>>>;
 
+/** Each number is the distance from the one above it. */
+type Steps = (number | null)[];
+
 export type PackedColumn =
   | Cell[]
   /** A few values that repeat, as choices and authors do. */
   | { values: Cell[]; picks: number[] }
-  /** Ids, each as the distance in `ids` from the one above it. */
-  | { steps: (number | null)[] };
+  /** Ids, as their places in `ids`. */
+  | { places: Steps }
+  /** Times, as milliseconds. */
+  | { moments: Steps };
 
 export interface Packed {
   /** Random ids do not compress, so each is sent once, as 32 hexadecimal digits. */
@@ -36,15 +42,24 @@ function toPicks(cells: Cell[]) {
   return { values: [...values.keys()], picks };
 }
 
-function toSteps(cells: Cell[], ids: Map<Cell, number>) {
+function toSteps(cells: Cell[], toNumber: (text: string) => number): Steps {
   let above = 0;
-  const steps = cells.map((id) => {
-    if (id === null) return null;
-    const step = placeIn(ids, id) - above;
+  return cells.map((cell) => {
+    if (cell === null) return null;
+    const step = toNumber(cell as string) - above;
     above += step;
     return step;
   });
-  return { steps };
+}
+
+function fromSteps(steps: Steps, toText: (number: number) => string): Cell[] {
+  let sum = 0;
+  let above: string | undefined;
+  return steps.map((step) => {
+    if (step === null) return null;
+    if (step !== 0 || above === undefined) above = toText((sum += step));
+    return above;
+  });
 }
 
 const holdsIds = (table: Table, name: string) =>
@@ -64,11 +79,13 @@ function mapColumns<From, To>(
 }
 
 export function packTables(rows: Tables): Packed {
-  const ids = new Map<Cell, number>();
-  const tables = mapColumns(
-    rows,
-    (cells, table, name) => toPicks(cells) ?? (holdsIds(table, name) ? toSteps(cells, ids) : cells),
-  );
+  const ids = new Map<string, number>();
+  const tables = mapColumns(rows, (cells, table, name): PackedColumn => {
+    const picks = toPicks(cells);
+    if (picks) return picks;
+    if (holdsIds(table, name)) return { places: toSteps(cells, (id) => placeIn(ids, id)) };
+    return name.endsWith('_at') ? { moments: toSteps(cells, Date.parse) } : cells;
+  });
   return { ids: [...ids.keys()].join('').replaceAll('-', ''), tables };
 }
 
@@ -78,7 +95,7 @@ export function unpackTables(packed: Packed): Tables {
   return mapColumns(packed.tables, (column) => {
     if (Array.isArray(column)) return column;
     if ('picks' in column) return column.picks.map((pick) => column.values[pick] ?? null);
-    let place = 0;
-    return column.steps.map((step) => (step === null ? null : idAt((place += step))));
+    if ('places' in column) return fromSteps(column.places, idAt);
+    return fromSteps(column.moments, toTimestamp);
   });
 }
