@@ -73,6 +73,19 @@ test('a member of a deleted household is kept, and can go to another', async () 
   expect(await admin.rows('members')).toMatchObject([{ name: 'Chandra', household_id }]);
 });
 
+test('a rejected move does not hold back an edit to the household that was left', async () => {
+  const { admin, worker, north, home } = await startWorld();
+  const member = await admin.create('members', { household_id: home, name: 'Chandra' });
+  const gone = await admin.create('households', { community_id: north, head_name: 'B' });
+  await syncAll(admin, worker);
+  await admin.remove('households', gone);
+  await worker.edit('members', member, { household_id: gone });
+  await worker.edit('households', home, { phone: '5551234' });
+  await syncAll(admin, worker, admin);
+  expect(await worker.queue()).toMatchObject([{ rejection: { reason: 'parent_deleted' } }]);
+  expect(await admin.find('households', home)).toMatchObject({ phone: '5551234', trail: null });
+});
+
 test('two devices ticking one person agree, also after an untick', async () => {
   const { admin, worker, north, home } = await startWorld();
   const member_id = await admin.create('members', { household_id: home, name: 'Chandra' });

@@ -22,6 +22,17 @@ test('deleting gifts takes a donor back to lapsed, and then to a lead', async ()
   }
 });
 
+test('a gift that is moved to another donor takes the active stage along', async () => {
+  const { admin } = await startWorld();
+  const first = await admin.create('donors', { name: 'Anil Shah' });
+  const second = await admin.create('donors', { name: 'Bina Shah' });
+  const gift = await admin.create('contributions', { donor_id: first, date: TODAY, amount: 500 });
+  await admin.edit('contributions', gift, { donor_id: second });
+  await admin.sync();
+  expect(await admin.find('donors', first)).toMatchObject({ stage: 'lead' });
+  expect(await admin.find('donors', second)).toMatchObject({ stage: 'active' });
+});
+
 test('the pages of a stage hold each of its donors once, however rare they are', async () => {
   const { admin } = await startWorld();
   for (let number = 10; number < 70; number++) {

@@ -3,7 +3,7 @@ import { COLUMNS, COMMUNITY_COLUMN, ENTITIES, type AnyRow, type Row } from '../e
 import type { Table } from '../entities/tables';
 import { requireValues, type Input } from '../entities/validation';
 import { planDeletion } from './deletion';
-import { planDonorStage } from './donorStage';
+import { planDonorStage, planGiftRemoval } from './donorStage';
 import { checkLinks } from './links';
 import { checkMovable, planCommunityMove, planDeparture, planHistoryMove } from './moves';
 import { checkAdminFields, type Actor } from './permissions';
@@ -87,7 +87,10 @@ async function planUpsert(
     await planHistoryMove(plan, id, { household_id, community_id });
     await planDeparture(plan, stored as Row<'members'>, { userId: actor.id, at });
   }
-  if (table === 'contributions') await planDonorStage(plan, row as Row<'contributions'>, today);
+  if (table === 'contributions') {
+    await planDonorStage(plan, row as Row<'contributions'>, today);
+    if (stored && 'donor_id' in changed) await planGiftRemoval(plan, stored, today);
+  }
   if (table === 'request_updates') {
     const update = row as Row<'request_updates'>;
     const request = await plan.source.get('service_requests', update.request_id);
@@ -110,10 +113,7 @@ export async function planChange(
   else if (!stored) throw new Refusal('parent_missing', 'This record could not be found.');
   else if (!stored.deleted) {
     await planDeletion(plan, change.table, stored.id);
-    if (change.table === 'contributions') {
-      const gift = { ...stored, deleted: true } as Row<'contributions'>;
-      await planDonorStage(plan, gift, context.today);
-    }
+    if (change.table === 'contributions') await planGiftRemoval(plan, stored, context.today);
   }
   return plan.writes;
 }

@@ -1,4 +1,4 @@
-import type { Row } from '../entities/registry';
+import type { AnyRow, Row } from '../entities/registry';
 import type { Plan } from './plan';
 
 type Donor = Pick<Row<'donors'>, 'stage' | 'created_at'>;
@@ -11,7 +11,7 @@ export function donorStage(donor: Donor, lastGift: string | null, today: string)
   return (lastGift ?? donor.created_at.slice(0, 10)) < lapseCutoff(today) ? 'lapsed' : 'active';
 }
 
-/** Brings a donor's stored stage up to date with a contribution that is being saved or deleted. */
+/** Brings a donor's stored stage up to date with a contribution that is being saved. */
 export async function planDonorStage(plan: Plan, gift: Row<'contributions'>, today: string) {
   const donor = await plan.source.get('donors', gift.donor_id);
   if (!donor) return;
@@ -23,3 +23,7 @@ export async function planDonorStage(plan: Plan, gift: Row<'contributions'>, tod
   const stage = lastGift ? donorStage(donor, lastGift, today) : 'lead';
   if (stage !== donor.stage) plan.write('donors', donor.id, { stage }, { keepsVersion: true });
 }
+
+/** The same for one that is being deleted, or given to another donor. */
+export const planGiftRemoval = (plan: Plan, gift: AnyRow, today: string) =>
+  planDonorStage(plan, { ...gift, deleted: true } as Row<'contributions'>, today);

@@ -14,6 +14,8 @@ function lets(earlier: Entry, later: Entry): boolean {
   const sameRow = keyOf(earlier) === keyOf(later);
   // The server holds what is out of scope for an administrator, so all of it should get there.
   if (earlier.rejection?.reason === 'out_of_scope') return sameRow || later.op !== 'delete';
+  // A move or a gift also touches a household or a donor, whose own fields do not depend on it.
+  if (!sameRow && earlier.op === 'upsert' && isEdit(later) && !placesRow(later)) return true;
   if (!isEdit(earlier) || placesRow(earlier) || later.op === 'delete') return false;
   return !sameRow || Object.keys(later.payload).every((field) => !(field in earlier.payload));
 }
