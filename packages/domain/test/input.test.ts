@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { ENTITIES, TABLES, foldText, readDate, readNumber, readPhone, readValues } from '../src';
+import {
+  ENTITIES,
+  foldText,
+  fromStored,
+  readDate,
+  readNumber,
+  readPhone,
+  readValues,
+  scopeReply,
+  TABLES,
+} from '../src';
 
 const TODAY = '2026-03-10';
 
@@ -107,4 +117,23 @@ test('the server reads a value that a device stored as that same value', () => {
     if (first.success) expect(schema.parse(first.data)).toBe(first.data);
   });
   fc.assert(property, { numRuns: 5_000, seed: 1 });
+});
+
+test.each(['RSS', 'KSH', 'XXX', 'IN'])('%s is no currency', (currency) =>
+  expect(readValues('organizations', { currency }, TODAY).problems.currency).toContain(
+    'such as INR',
+  ),
+);
+
+test.each(['kes', ' XOF ', 'ZWG'])('%s is a currency', (currency) =>
+  expect(readValues('organizations', { currency }, TODAY).values.currency).toBe(
+    currency.trim().toUpperCase(),
+  ),
+);
+
+test('an organization that is stored with an unknown currency is still read and sent', () => {
+  const stored = { id: 'o', name: 'Aid', country: 'Kenya', currency: 'KSH', time_zone: 'UTC' };
+  const organization = fromStored('organizations', stored);
+  expect(scopeReply.shape.organization.parse(organization).currency).toBe('KSH');
+  expect(readValues('organizations', { name: 'River Aid' }, TODAY, stored).problems).toEqual({});
 });

@@ -1,4 +1,5 @@
 import { isTimeZone } from '../calendar';
+import { isCurrency } from '../input/currency';
 import { entity, unset } from './entity';
 import * as f from './fields';
 
@@ -6,7 +7,7 @@ export const ROLES = ['admin', 'field'] as const;
 const USER_STATUSES = ['invited', 'active', 'deactivated'] as const;
 export type Role = (typeof ROLES)[number];
 
-const currency = f.code((text) => /^[a-z]{3}$/i.test(text), 'Enter a currency code such as INR.');
+const currency = f.code(isCurrency, 'Enter a currency code such as INR.');
 
 export const organizations = entity({
   fields: {

@@ -12,7 +12,7 @@ export const form = {
   fixErrors: 'Correct the marked fields to continue.',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
-  datePlaceholder: 'Such as 25 Mar 1990',
+  dateExample: 'Such as 25 Mar 1990',
   openCalendar: 'Open calendar',
   choose: 'Choose…',
   none: 'None',
