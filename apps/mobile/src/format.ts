@@ -24,3 +24,7 @@ export const formatMoney = (amount: number, currency: string) =>
     minimumFractionDigits: Number.isInteger(amount) ? 0 : 2,
     maximumFractionDigits: 3,
   });
+
+/** Null for a record without a location. */
+export const formatPoint = ({ lat, lng }: { lat: number | null; lng: number | null }) =>
+  lat === null ? null : `${lat}, ${lng}`;

@@ -1,7 +1,8 @@
 import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { makeStyles, radius, raisedShadow, space, type Tone } from '@/theme';
+import { describeError } from '@/describeError';
+import { makeStyles, radius, raisedShadow, space, touchTarget, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import { Fill } from './layout';
 import { toneIcons } from './Notice';
@@ -21,6 +22,8 @@ export function toast(message: string, { tone = 'success', onPress }: Options = 
   Toast.show({ type: 'message', text1: message, visibilityTime, props: { tone, onPress } });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export const toastFailure = (error: unknown) => toast(describeError(error), { tone: 'danger' });
 
 function Message({ text1, isVisible, hide, props }: ToastConfigParams<Options>) {
   const styles = useStyles();
@@ -59,7 +62,7 @@ const useStyles = makeStyles((colors) => ({
     gap: space.md,
     width: '96%',
     maxWidth: 480,
-    minHeight: 48,
+    minHeight: touchTarget,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.card,

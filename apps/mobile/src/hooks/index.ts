@@ -1,5 +1,6 @@
 export { useDownloaded, useSession, useSyncStatus } from '@/context/session';
-export { useAction, useDeleteRecord } from './useAction';
+export { useAction } from './useAction';
+export { useDeleteRecord, type DeletionWords } from './useDeleteRecord';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useLocalQuery, usePagedQuery, useRecord } from './useLocalQuery';
 export { useNow } from './useNow';

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-export interface Route {
+interface Route {
   /** The header's title, until the screen sets its own with `useHeader`. */
   title: string;
   /** The address under its tab, such as `household/:id`. Other params go in the query string. */

@@ -1,6 +1,6 @@
 export { ChoiceField } from './ChoiceField';
 export { DateField } from './DateField';
-export { FieldFrame, type FieldProps } from './FieldFrame';
+export type { FieldProps } from './FieldFrame';
 export { FormScreen, SubmitBar } from './FormScreen';
 export { LocationField } from './LocationField';
 export { PickerField } from './PickerField';

@@ -21,7 +21,9 @@ export const communities = {
   unassigned: 'Ask an administrator to assign you a community',
   unassignedHint: 'Its households will appear here as soon as they do.',
   remove: 'Delete community',
-  removeQuestion: (name: string) => `Delete ${name}?`,
-  removeWarning: 'Its groups and trainings will be deleted with it, on every device.',
-  removed: 'Community deleted',
+  deletion: ({ name }: { name: string }) => ({
+    title: `Delete ${name}?`,
+    message: 'Its groups and trainings will be deleted with it, on every device.',
+    done: 'Community deleted',
+  }),
 };

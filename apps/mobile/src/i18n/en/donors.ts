@@ -1,3 +1,5 @@
+import { counted } from './counted';
+
 export const donors = {
   title: 'Donors',
   donor: 'Donor',
@@ -23,15 +25,16 @@ export const donors = {
   lastGift: 'Last gift',
   followUp: 'Follow-up',
   due: 'Follow-up due',
-  dueNotice: (count: number) =>
-    count === 1 ? '1 follow-up is due' : `${count.toLocaleString()} follow-ups are due`,
+  dueNotice: (count: number) => `${counted(count, 'follow-up is', 'follow-ups are')} due`,
   showDue: 'Show follow-ups',
   details: 'Details',
   date: 'Date',
   remove: 'Delete donor',
-  removeQuestion: (name: string) => `Delete ${name}?`,
-  removeWarning: 'Their contributions and interactions will be deleted too, on every device.',
-  removed: 'Donor deleted',
+  deletion: ({ name }: { name: string }) => ({
+    title: `Delete ${name}?`,
+    message: 'Their contributions and interactions will be deleted too, on every device.',
+    done: 'Donor deleted',
+  }),
   contributions: {
     title: 'Contributions',
     add: 'Add contribution',
@@ -44,11 +47,11 @@ export const donors = {
     inKind: 'In-kind gift',
     inKindHint: 'Goods or services. They are not part of the total given.',
     remove: 'Delete contribution',
-    deletion: {
+    deletion: () => ({
       title: 'Delete this contribution?',
       message: 'It will no longer count towards the donor’s total.',
       done: 'Contribution deleted',
-    },
+    }),
   },
   interactions: {
     title: 'Interactions',
@@ -62,10 +65,10 @@ export const donors = {
     note: 'Note',
     followUpHint: 'It is due from this day until you log the next interaction.',
     remove: 'Delete interaction',
-    deletion: {
+    deletion: () => ({
       title: 'Delete this interaction?',
       message: 'Its follow-up will be deleted with it.',
       done: 'Interaction deleted',
-    },
+    }),
   },
 };

@@ -6,7 +6,6 @@ export const duplicates = {
   by: { id_number: 'Same ID number', phone: 'Same phone', name: 'Similar name' },
   none: 'No likely duplicates',
   noneHint: 'Records that share a phone, an ID number or a name are listed here, by community.',
-  householdOf: (head: string) => `Household of ${head}`,
   registered: (day: string, by: string | null) => `Registered ${day}${by ? ` by ${by}` : ''}`,
   keep: 'Keep this one',
   keepLabel: (name: string) => `Keep this one: ${name}`,

@@ -10,7 +10,6 @@ export const groups = {
   choose: 'Choose members',
   chosen: (count: number) => `${count.toLocaleString()} chosen`,
   searchMembers: 'Search members',
-  householdOf: (head: string) => `Household of ${head}`,
   none: 'No groups yet',
   noneHint: 'Start a savings group, a committee or a club with “New group”.',
   noMembers: 'No members yet',
@@ -18,7 +17,9 @@ export const groups = {
   nobodyHere: 'Nobody is registered here yet',
   nobodyHereHint: 'Add households and their members to this community first.',
   remove: 'Delete group',
-  removeQuestion: ({ name }: { name: string }) => `Delete ${name}?`,
-  removeWarning: 'The group will be deleted on every device. Its members keep their profiles.',
-  removed: 'Group deleted',
+  deletion: ({ name }: { name: string }) => ({
+    title: `Delete ${name}?`,
+    message: 'The group will be deleted on every device. Its members keep their profiles.',
+    done: 'Group deleted',
+  }),
 };

@@ -1,3 +1,5 @@
+import { counted } from './counted';
+
 export const home = {
   title: 'Home',
   greeting: (name: string) => `Hello, ${name}`,
@@ -6,7 +8,7 @@ export const home = {
   sessions: 'Sessions this month',
   badge: {
     pending: (count: number) => `${count.toLocaleString()} pending`,
-    rejected: (count: number) => `${count} ${count === 1 ? 'needs' : 'need'} attention`,
+    rejected: (count: number) => `${counted(count, 'needs', 'need')} attention`,
     lastSync: (ago: string) => `Last sync ${ago}`,
     neverSynced: 'Not synced yet',
     upToDate: 'Synced',

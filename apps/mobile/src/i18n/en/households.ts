@@ -1,9 +1,9 @@
 import { ADULT_AGE, OLDER_AGE } from '@ngo/domain';
-
-const counted = (one: string) => (count: number) => `${count} ${one}${count === 1 ? '' : 's'}`;
+import { counted } from './counted';
 
 export const households = {
   title: 'Household',
+  of: (head: string) => `Household of ${head}`,
   add: 'New household',
   edit: 'Edit household',
   saved: 'Household saved',
@@ -79,12 +79,12 @@ export const households = {
     warning: (others: string[]) =>
       `This record will disappear from every device${others.length > 0 ? `, along with ${others.join(', ')}` : ''}. An administrator can restore it.`,
     counts: {
-      members: counted('member'),
-      requests: counted('closed request'),
-      services: counted('service record'),
-      groups: counted('group membership'),
-      attendance: counted('attendance record'),
+      members: (count: number) => counted(count, 'member'),
+      requests: (count: number) => counted(count, 'closed request'),
+      services: (count: number) => counted(count, 'service record'),
+      groups: (count: number) => counted(count, 'group membership'),
+      attendance: (count: number) => counted(count, 'attendance record'),
     },
-    blocked: (count: number) => `Resolve or reject ${counted('open request')(count)} first.`,
+    blocked: (count: number) => `Resolve or reject ${counted(count, 'open request')} first.`,
   },
 };

@@ -23,9 +23,11 @@ export const initiatives = {
     guests: 'Guests',
   },
   remove: 'Delete initiative',
-  removeQuestion: (name: string) => `Delete ${name}?`,
-  removeWarning: 'Its services, trainings and contributions are kept, under no initiative.',
-  removed: 'Initiative deleted',
+  deletion: ({ name }: { name: string }) => ({
+    title: `Delete ${name}?`,
+    message: 'Its services, trainings and contributions are kept, under no initiative.',
+    done: 'Initiative deleted',
+  }),
   report: {
     title: 'Funder report',
     from: 'From',

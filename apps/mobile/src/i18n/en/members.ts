@@ -1,3 +1,5 @@
+import { counted } from './counted';
+
 export const members = {
   title: 'Member',
   add: 'Add member',
@@ -12,7 +14,7 @@ export const members = {
   approximateHint: 'In years, if the birth date is not known.',
   givenOn: (day: string) => `As given on ${day}. The profile adds the years since.`,
   age: 'Age',
-  years: (age: number) => (age === 0 ? 'Under 1 year' : `${age} ${age === 1 ? 'year' : 'years'}`),
+  years: (age: number) => (age === 0 ? 'Under 1 year' : counted(age, 'year')),
   about: (years: string) => `${years} (approximate)`,
   relation: 'Relation to head',
   headRelation: 'Head',
@@ -26,7 +28,6 @@ export const members = {
   no: 'No',
   profile: 'Profile',
   family: 'Household and relatives',
-  householdOf: (head: string) => `Household of ${head}`,
   groups: 'Groups',
   trainings: 'Trainings',
   sessions: 'Sessions attended',

@@ -1,4 +1,6 @@
-const days = (count: number) => `${count.toLocaleString()} ${count === 1 ? 'day' : 'days'}`;
+import { counted } from './counted';
+
+const days = (count: number) => counted(count, 'day');
 
 export const requests = {
   title: 'Requests',
@@ -12,12 +14,12 @@ export const requests = {
   one: 'Request',
   saved: 'Request saved',
   remove: 'Delete request',
-  deletion: {
+  deletion: () => ({
     title: 'Delete this request?',
     message:
       'Do this only if it was entered by mistake. Its timeline goes with it, and services delivered stay. An administrator can restore it.',
     done: 'Request deleted',
-  },
+  }),
   mine: 'My open requests',
   mineEmpty: 'Nothing is waiting for you.',
   seeAll: 'See all',
@@ -47,7 +49,6 @@ export const requests = {
   householdHint: 'Search by the name of the head or of any member.',
   member: 'Member',
   wholeHousehold: 'Whole household',
-  memberOf: (head: string) => `Household of ${head}`,
   serviceType: 'Service type',
   noTypes: 'No service types yet',
   noTypesAdmin: 'Add one under More, in Service types.',
@@ -73,7 +74,7 @@ export const requests = {
   underAMinute: 'under a minute',
   timeline: {
     title: 'Timeline',
-    updates: (count: number) => `${count} ${count === 1 ? 'update' : 'updates'}`,
+    updates: (count: number) => counted(count, 'update'),
     someone: 'Someone',
     byline: (name: string, moment: string) => `${name} · ${moment}`,
     note: 'Note',
@@ -117,11 +118,11 @@ export const requests = {
     request: 'Linked request',
     linked: 'Linked',
     remove: 'Delete record',
-    deletion: {
+    deletion: () => ({
       title: 'Delete this service record?',
       message: 'It will no longer count. The history keeps the deletion.',
       done: 'Service record deleted',
-    },
+    }),
     resolve: 'Resolve this request?',
     resolveDirect: 'Resolving is final. Keep it open if more is to be delivered.',
     resolveByWay:

@@ -1,3 +1,5 @@
+import { counted } from './counted';
+
 export const settings = {
   more: 'More',
   roles: { admin: 'Administrator', field: 'Field worker' },
@@ -25,7 +27,7 @@ export const settings = {
       confirmLabel: 'Sign out',
     },
     withPending: (count: number) => ({
-      title: `${count.toLocaleString()} ${count === 1 ? 'change has' : 'changes have'} not been sent`,
+      title: `${counted(count, 'change has', 'changes have')} not been sent`,
       message:
         'Nothing is deleted: your changes stay on this device, and are sent when you sign in here again. Signing in again needs a connection.',
       confirmLabel: 'Sign out anyway',

@@ -1,5 +1,6 @@
-const changes = (count: number) =>
-  `${count.toLocaleString()} ${count === 1 ? 'change' : 'changes'}`;
+import { counted } from './counted';
+
+const changes = (count: number) => counted(count, 'change');
 
 export const sync = {
   title: 'Sync Status',

@@ -1,3 +1,5 @@
+import { counted } from './counted';
+
 export const trainings = {
   title: 'Trainings',
   one: 'Training',
@@ -14,9 +16,11 @@ export const trainings = {
   none: 'No trainings yet',
   noneHint: 'Plan one with “New training”, then add its sessions.',
   remove: 'Delete training',
-  removeQuestion: ({ title }: { title: string }) => `Delete ${title}?`,
-  removeWarning: 'Its sessions and their attendance will be deleted with it, on every device.',
-  removed: 'Training deleted',
+  deletion: ({ title }: { title: string }) => ({
+    title: `Delete ${title}?`,
+    message: 'Its sessions and their attendance will be deleted with it, on every device.',
+    done: 'Training deleted',
+  }),
   sessions: {
     title: 'Sessions',
     add: 'Add session',
@@ -29,14 +33,16 @@ export const trainings = {
     none: 'No sessions yet',
     noneHint: 'Add a session to take its attendance.',
     remove: 'Delete session',
-    removeQuestion: () => 'Delete this session?',
-    removeWarning: 'Its attendance will be deleted with it, on every device.',
-    removed: 'Session deleted',
+    deletion: () => ({
+      title: 'Delete this session?',
+      message: 'Its attendance will be deleted with it, on every device.',
+      done: 'Session deleted',
+    }),
   },
   attendance: {
     title: 'Attendance',
     summary: (members: number, guests: number) =>
-      `Present: ${members} ${members === 1 ? 'member' : 'members'}, ${guests} ${guests === 1 ? 'guest' : 'guests'}`,
+      `Present: ${counted(members, 'member')}, ${counted(guests, 'guest')}`,
     guest: 'Guest',
     addGuest: 'Add guest',
     guestName: 'Guest’s name',

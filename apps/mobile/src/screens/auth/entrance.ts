@@ -2,8 +2,7 @@ import type { Api, Client, SessionEnd } from '@ngo/offline';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { createContext, use } from 'react';
-import { toast } from '@/components';
-import { describeError } from '@/describeError';
+import { toastFailure } from '@/components';
 
 export type EntranceParams = {
   SignIn: undefined;
@@ -42,7 +41,7 @@ export function useEntrance() {
     /** The code is spent by now, so after a failure the way on is an ordinary sign-in. */
     signInAfterCode: (credentials: Parameters<typeof signIn>[0]) =>
       signIn(credentials).catch((error: unknown) => {
-        toast(describeError(error), { tone: 'danger' });
+        toastFailure(error);
         backToSignIn();
       }),
   };

@@ -1,6 +1,7 @@
 import type { Row } from '@ngo/domain';
 import { readHouseholdPoints } from '@ngo/offline';
 import { DetailLines, Loaded, PointsMap, Stack, Text } from '@/components';
+import { formatPoint } from '@/format';
 import { useLocalQuery } from '@/hooks';
 import { t } from '@/i18n';
 
@@ -30,7 +31,7 @@ export function CommunityAbout({ community }: { community: Row<'communities'> })
         lines={[
           [text.type, text.types[type]],
           [text.district, district],
-          [text.centre, lat !== null && `${lat}, ${lng}`],
+          [text.centre, formatPoint(community)],
           [text.notes, notes],
         ]}
       />

@@ -11,7 +11,7 @@ export function CommunityFormScreen() {
   const { id } = useParams('CommunityForm');
   const navigation = useAppNavigation();
   const form = useRecordForm({ table: 'communities', id, saved: text.saved });
-  const { control, opened } = form;
+  const { control } = form;
   useHeader({ title: id ? text.edit : text.add });
 
   return (
@@ -29,10 +29,7 @@ export function CommunityFormScreen() {
       <DeleteButton
         table="communities"
         form={form}
-        label={text.remove}
-        title={text.removeQuestion(opened?.name ?? '')}
-        message={text.removeWarning}
-        done={text.removed}
+        words={text}
         onDeleted={() => navigation.popToTop()}
       />
     </FormScreen>

@@ -32,7 +32,7 @@ export function ContributionFormScreen() {
       />
       <DateField control={control} name="date" label={t.donors.date} />
       <InitiativeField control={control} />
-      <DeleteButton table="contributions" form={form} label={text.remove} {...text.deletion} />
+      <DeleteButton table="contributions" form={form} words={text} />
     </FormScreen>
   );
 }

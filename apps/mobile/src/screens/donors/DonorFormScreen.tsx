@@ -44,10 +44,7 @@ export function DonorFormScreen() {
       <DeleteButton
         table="donors"
         form={form}
-        label={text.remove}
-        title={text.removeQuestion(form.opened?.name ?? '')}
-        message={text.removeWarning}
-        done={text.removed}
+        words={text}
         onDeleted={() => navigation.popToTop()}
       />
     </FormScreen>

@@ -30,7 +30,7 @@ export function InteractionFormScreen() {
         hint={text.followUpHint}
         optional
       />
-      <DeleteButton table="interactions" form={form} label={text.remove} {...text.deletion} />
+      <DeleteButton table="interactions" form={form} words={text} />
     </FormScreen>
   );
 }

@@ -3,8 +3,6 @@ import { t } from '@/i18n';
 
 /** Where a household or a member lives. */
 export const placeOf = ({ household_id, head_name, address, community }: Candidate) =>
-  [household_id ? t.duplicates.householdOf(head_name) : address, community]
-    .filter(Boolean)
-    .join(' · ');
+  [household_id ? t.households.of(head_name) : address, community].filter(Boolean).join(' · ');
 
 export const PROFILES = { households: 'Household', members: 'Member' } as const;

@@ -47,7 +47,7 @@ export function GroupScreen() {
             renderItem={(member) => (
               <Card
                 title={member.name}
-                subtitle={text.householdOf(member.head_name)}
+                subtitle={t.households.of(member.head_name)}
                 pill={<UnsentMark row={member} />}
                 onPress={() => push('Member', { id: member.member_id })}
               />

@@ -37,7 +37,7 @@ export function MemberChecklist({
     return (
       <CheckRow
         label={name}
-        description={text.householdOf(head_name)}
+        description={t.households.of(head_name)}
         checked={checked}
         onPress={() => onTick(id, !checked)}
       />

@@ -1,6 +1,6 @@
 import { communityOptions, type HouseholdProfile } from '@ngo/offline';
 import { Card, PointsMap, Screen } from '@/components';
-import { formatDay } from '@/format';
+import { formatDay, formatPoint } from '@/format';
 import { useSession } from '@/hooks';
 import { t } from '@/i18n';
 import { MoveButton } from './MoveButton';
@@ -21,7 +21,7 @@ export function HouseholdDetails({ household, community }: HouseholdProfile) {
           [text.income, text.incomes[household.income_band]],
           [text.notes, household.notes],
           [text.registered, formatDay(household.created_at)],
-          [text.location, lat !== null && `${lat}, ${lng}`],
+          [text.location, formatPoint(household)],
           [text.accuracy, lat !== null && accuracy !== null && text.metres(accuracy)],
         ]}
       />

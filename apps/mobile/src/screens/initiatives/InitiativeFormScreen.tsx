@@ -29,14 +29,7 @@ export function InitiativeFormScreen() {
         label={text.status}
         options={optionsOf(text.statuses)}
       />
-      <DeleteButton
-        table="initiatives"
-        form={form}
-        label={text.remove}
-        title={text.removeQuestion(form.opened?.name ?? '')}
-        message={text.removeWarning}
-        done={text.removed}
-      />
+      <DeleteButton table="initiatives" form={form} words={text} />
     </FormScreen>
   );
 }

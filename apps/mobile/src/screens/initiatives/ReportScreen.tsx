@@ -85,7 +85,7 @@ export function ReportScreen() {
   return (
     <Screen scroll={false}>
       <PagedList
-        list={{ items: report?.lines, error, retry, hasMore: false, loadMore: () => {} }}
+        list={{ items: report?.lines, error, retry }}
         keyOf={({ key }) => key}
         header={header}
         empty={<EmptyState icon="chart-box-outline" title={text.empty} message={text.emptyHint} />}

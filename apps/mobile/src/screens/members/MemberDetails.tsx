@@ -36,7 +36,7 @@ export function MemberDetails({ member, household, community, relatives, groups 
       <MenuGroup>
         <MenuRow
           icon="home-outline"
-          label={text.householdOf(household.head_name)}
+          label={t.households.of(household.head_name)}
           description={community?.name}
           onPress={() => push('Household', { id: household.id })}
         />

@@ -10,7 +10,7 @@ const text = t.requests;
 
 export const subjectOf = ({ member_name, household_name }: ListedRequest) => ({
   title: member_name ?? household_name ?? text.one,
-  subtitle: member_name && household_name ? text.memberOf(household_name) : undefined,
+  subtitle: member_name && household_name ? t.households.of(household_name) : undefined,
 });
 
 export function RequestCard({ request }: { request: ListedRequest }) {

@@ -93,8 +93,7 @@ function RequestForm({ id, defaults }: { id?: string; defaults: Typed }) {
       <DeleteButton
         table="service_requests"
         form={form}
-        label={text.remove}
-        {...text.deletion}
+        words={text}
         onDeleted={() => navigation.pop(2)}
       />
     </FormScreen>

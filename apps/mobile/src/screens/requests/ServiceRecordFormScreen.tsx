@@ -64,7 +64,7 @@ function ServiceRecordForm({ id, defaults }: { id?: string; defaults: Typed }) {
         />
       )}
       <InitiativeField control={control} />
-      <DeleteButton table="service_records" form={form} label={text.remove} {...text.deletion} />
+      <DeleteButton table="service_records" form={form} words={text} />
     </FormScreen>
   );
 }

@@ -110,7 +110,6 @@ export function TimelineItem({
         {record && !record.deleted && (
           <IconButton
             icon="pencil-outline"
-            color="primary"
             label={text.correct}
             onPress={() => push('ServiceRecordForm', { id: record.id })}
           />

@@ -2,8 +2,7 @@ import type { Row } from '@ngo/domain';
 import { readAttendance, setTicked } from '@ngo/offline';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AddButton, CheckRow, Loaded, Screen, Stack, Text, toast } from '@/components';
-import { describeError } from '@/describeError';
+import { AddButton, CheckRow, Loaded, Screen, Stack, Text, toastFailure } from '@/components';
 import { formatDay } from '@/format';
 import { useDeleteRecord, useLocalQuery, useRecord, useRecordHeader, useSession } from '@/hooks';
 import { t } from '@/i18n';
@@ -48,7 +47,7 @@ export function AttendanceScreen() {
   const tick = (memberId: string, ticked: boolean) =>
     workspace
       .change((editor) => setTicked(editor, checklist, memberId, ticked))
-      .catch((error) => toast(describeError(error), { tone: 'danger' }));
+      .catch(toastFailure);
 
   return (
     <Loaded query={query}>

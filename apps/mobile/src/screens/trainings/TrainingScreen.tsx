@@ -9,7 +9,7 @@ import {
   SectionHeading,
   UnsentMark,
 } from '@/components';
-import { formatDay } from '@/format';
+import { formatDay, formatPoint } from '@/format';
 import { useLocalQuery, usePagedQuery, useRecordHeader } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppNavigation, useParams } from '@/navigation';
@@ -44,7 +44,7 @@ export function TrainingScreen() {
                 subtitle={session.topic}
                 pill={<UnsentMark row={session} />}
                 lines={[
-                  [text.location, session.lat !== null && `${session.lat}, ${session.lng}`],
+                  [text.location, formatPoint(session)],
                   [text.present, session.present],
                 ]}
                 onPress={() => navigate('Attendance', { sessionId: session.id })}

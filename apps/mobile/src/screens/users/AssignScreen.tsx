@@ -40,7 +40,7 @@ function Checklist({ userId, assigned }: { userId: string; assigned: string[] })
         keyOf={({ id }) => id}
         toolbar={<SearchField label={t.communities.search} value={search} onChange={setSearch} />}
         header={assigned.length > 0 && <Notice tone="neutral" message={t.users.assignHint} />}
-        empty={search.trim() ? <NoMatches /> : <NoCommunities withButton />}
+        empty={search.trim() ? <NoMatches /> : <NoCommunities />}
         renderItem={({ id, label, description }) => (
           <CheckRow
             label={label}
