@@ -5,8 +5,8 @@ import { SETUP_CODE } from '../../apps/server/test/support/client';
 import { DeviceStorage, devicePorts } from '../support/devicePorts';
 import { injectHttp } from '../support/injectHttp';
 
-export const SERVER = 'https://ngo.example.org';
-export const PASSWORD = 'a long password';
+const SERVER = 'https://ngo.example.org';
+const PASSWORD = 'a long password';
 
 /** A phone with the real engine. `network` stands between it and the server. */
 export class Phone extends DeviceStorage {

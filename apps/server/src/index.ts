@@ -1,3 +1,2 @@
-export type { Context } from './context';
-export { createServer, type Server, type ServerOptions } from './server';
 export { createDemoServer } from './demo/seed';
+export { createServer } from './server';

@@ -1,4 +1,5 @@
 export * from './calendar';
+export * from './collections';
 export * from './limits';
 export * from './input/text';
 export * from './input/dates';
@@ -37,4 +38,3 @@ export * from './wire/sync';
 export { isId, type Value } from './entities/fields';
 export * as fields from './entities/fields';
 export { type Role } from './entities/organization';
-export { type UpdateOutcome } from './entities/services';

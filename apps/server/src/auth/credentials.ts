@@ -3,7 +3,7 @@ import type * as z from 'zod';
 import { ApiError } from '../http/apiError';
 import type { Caller } from '../http/caller';
 import { writeRecords } from '../records/writeRecords';
-import { editRow } from '../users/rows';
+import { editRow } from '../records/rows';
 import { findAccount, requireActive, storePassword } from './accounts';
 import { countAttempt } from './attempts';
 import type { AuthContext } from './authContext';

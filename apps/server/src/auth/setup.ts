@@ -4,7 +4,7 @@ import type { Database } from '../database/schema';
 import { claimState, readState } from '../database/serverState';
 import { writeRecords } from '../records/writeRecords';
 import { addUser } from '../users/manage';
-import { addRow } from '../users/rows';
+import { addRow } from '../records/rows';
 import { storePassword } from './accounts';
 import { countAttempt } from './attempts';
 import type { AuthContext } from './authContext';

@@ -39,7 +39,7 @@ export function httpOptions(settings: Settings): HttpOptions {
   };
 }
 
-export function originOf({ HOST, PORT, TLS_CERT }: Settings, port = PORT) {
+function originOf({ HOST, PORT, TLS_CERT }: Settings, port = PORT) {
   const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
   return `${TLS_CERT ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${port}`;
 }

@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
+import { LruMap } from 'toad-cache';
 
 const CACHED_STATEMENTS = 500;
 // Longer statements are bulk inserts, whose text changes with the number of rows.
@@ -14,13 +15,10 @@ export function sqliteDialect(file: string) {
   database.pragma('wal_autocheckpoint = 8000');
   database.pragma('cache_size = -65536');
 
-  const statements = new Map<string, Sqlite.Statement<unknown[]>>();
+  const statements = new LruMap<Sqlite.Statement<unknown[]>>(CACHED_STATEMENTS);
   function prepare(text: string) {
     const statement = statements.get(text) ?? database.prepare(text);
-    statements.delete(text);
     if (text.length <= LONGEST_CACHED) statements.set(text, statement);
-    const [leastRecent = ''] = statements.keys();
-    if (statements.size > CACHED_STATEMENTS) statements.delete(leastRecent);
     return statement;
   }
   return new SqliteDialect({ database: { prepare, close: () => database.close() } });

@@ -13,7 +13,7 @@ import {
   type Values,
   type Write,
 } from '@ngo/domain';
-import { chunks } from '../database/chunks';
+import { perStatement } from '../database/perStatement';
 import type { Database, HistoryEntry, StoredRow } from '../database/schema';
 
 const keyOf = (table: Table, id: string) => `${table}/${id}`;
@@ -49,7 +49,7 @@ export class Ledger implements RecordSource {
   /** Reads many rows in few queries, ahead of `get`. */
   async preload(table: Table, ids: string[]) {
     const wanted = [...new Set(ids)].filter((id) => !this.known.has(keyOf(table, id)));
-    for (const chunk of chunks(wanted)) {
+    for (const chunk of perStatement(wanted)) {
       const rows = await this.select(table).where('id', 'in', chunk).execute();
       for (const id of chunk) this.known.set(keyOf(table, id), undefined);
       this.remember(table, rows);
@@ -99,7 +99,7 @@ export class Ledger implements RecordSource {
   /** Puts all writes so far into the database, for queries that go round the ledger. */
   async flush() {
     for (const table of [...this.unwritten.keys()]) await this.flushTable(table);
-    for (const chunk of chunks(this.history)) {
+    for (const chunk of perStatement(this.history)) {
       await this.db.insertInto('history').values(chunk).execute();
     }
     this.history = [];
@@ -126,7 +126,7 @@ export class Ledger implements RecordSource {
     const rows = [...(this.unwritten.get(table)?.values() ?? [])];
     this.unwritten.delete(table);
     const columns = ['seq', ...COLUMNS[table].filter((column) => column !== 'id')];
-    for (const chunk of chunks(rows)) {
+    for (const chunk of perStatement(rows)) {
       await this.db
         .insertInto(table)
         .values(chunk)

@@ -3,7 +3,6 @@ import {
   LINKS,
   MERGEABLE,
   RESTORABLE,
-  Refusal,
   TABLES,
   distinctBody,
   mergeBody,
@@ -20,11 +19,11 @@ import * as z from 'zod';
 import { ADMIN_ONLY, type Routes } from '../http/access';
 import { ApiError } from '../http/apiError';
 import { read, readId } from '../http/input';
-import { requireRow } from '../users/rows';
+import { writing } from '../http/writing';
+import { requireRow } from './rows';
 import { readHistory, readMergedIds } from './history';
 import type { Ledger } from './ledger';
 import { readActor } from './scope';
-import { writeRecords } from './writeRecords';
 
 const readTable = <T extends Table>({ params }: FastifyRequest, tables: readonly T[]) =>
   read(z.object({ table: z.enum(tables) }), params).table;
@@ -38,20 +37,15 @@ const hiddenLinks = (table: Table) => [
 ];
 
 export const recordRoutes: Routes = (app, context) => {
-  const applying =
-    (plan: (ledger: Ledger, request: FastifyRequest, stamp: Stamp) => Promise<Write[]>) =>
-    async (request: FastifyRequest) => {
-      const { orgId, user } = request.caller;
-      const { outcome } = await writeRecords(context, orgId, async (ledger) => {
-        const stamp = { userId: user.id, at: ledger.now };
-        const writes = await plan(ledger, request, stamp).catch((error) => {
-          throw error instanceof Refusal ? new ApiError(409, error.reason, error.message) : error;
-        });
-        await ledger.apply(writes, stamp);
-        return { changed: writes.length };
-      });
-      return outcome;
-    };
+  const applying = (
+    plan: (ledger: Ledger, request: FastifyRequest, stamp: Stamp) => Promise<Write[]>,
+  ) =>
+    writing(context, async (ledger, userId, request) => {
+      const stamp = { userId, at: ledger.now };
+      const writes = await plan(ledger, request, stamp);
+      await ledger.apply(writes, stamp);
+      return { changed: writes.length };
+    });
 
   app.get('/records/:table/:id/history', async (request): Promise<HistoryReply> => {
     const { caller } = request;

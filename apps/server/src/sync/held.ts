@@ -1,11 +1,11 @@
 import { operation, toTimestamp, type HeldChange, type Operation } from '@ngo/domain';
 import type { Context } from '../context';
-import { chunks } from '../database/chunks';
+import { perStatement } from '../database/perStatement';
 import { reusable } from '../database/reusable';
 import type { Database } from '../database/schema';
 import type { Caller } from '../http/caller';
 
-export const changeIdOf = (op: Operation) => op.replaces ?? op.op_id;
+const changeIdOf = (op: Operation) => op.replaces ?? op.op_id;
 
 /** Keeps changes that the server may not apply, so that an administrator can see to them. */
 export async function holdChanges(
@@ -25,7 +25,7 @@ export async function holdChanges(
     position,
     operation: JSON.stringify(op),
   }));
-  for (const chunk of chunks(rows)) {
+  for (const chunk of perStatement(rows)) {
     await db
       .insertInto('held_changes')
       .values(chunk)

@@ -1,16 +1,17 @@
 import {
+  addToList,
+  isId,
   LIMITS,
   LINKS,
-  Refusal,
-  isId,
   operation,
   outOfScope,
+  Refusal,
   toTimestamp,
   type Operation,
+  type pushBody,
   type PushReply,
   type Result,
   type Table,
-  type pushBody,
 } from '@ngo/domain';
 import type * as z from 'zod';
 import type { Context } from '../context';
@@ -47,7 +48,7 @@ function readOperation(raw: unknown): Operation | Result {
 async function preloadRows(ledger: Ledger, ops: Operation[]) {
   const wanted = new Map<Table, string[]>();
   const want = (table: Table, id: unknown) => {
-    if (isId(id)) (wanted.get(table) ?? wanted.set(table, []).get(table))?.push(id);
+    if (isId(id)) addToList(wanted, table, id);
   };
   for (const op of ops) {
     want(op.table, op.row_id);

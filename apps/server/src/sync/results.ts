@@ -1,4 +1,4 @@
-import { chunks } from '../database/chunks';
+import { perStatement } from '../database/perStatement';
 import { reusable } from '../database/reusable';
 import type { Database, Schema } from '../database/schema';
 import type { Verdict } from './applyOperation';
@@ -35,7 +35,7 @@ export class Results {
   }
 
   async flush() {
-    for (const rows of chunks(this.unwritten.splice(0))) {
+    for (const rows of perStatement(this.unwritten.splice(0))) {
       await this.db.insertInto('results').values(rows).execute();
     }
   }

@@ -1,7 +1,7 @@
 import { pairId } from '@ngo/domain';
 import { ApiError } from '../http/apiError';
 import type { Ledger } from '../records/ledger';
-import { addRow, editRow, requireRow } from './rows';
+import { addRow, editRow, requireRow } from '../records/rows';
 
 const TABLE = 'community_assignments';
 

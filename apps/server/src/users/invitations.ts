@@ -7,7 +7,7 @@ import type { Caller } from '../http/caller';
 import type { Ledger } from '../records/ledger';
 import { writeRecords } from '../records/writeRecords';
 import { addUser } from './manage';
-import { requireRow } from './rows';
+import { requireRow } from '../records/rows';
 
 /** Replaces the codes of the user that `pick` gives, and mails the new one where there is mail. */
 async function grantCode(

@@ -3,7 +3,7 @@ import { findAccount, storePushToken } from '../auth/accounts';
 import { voidCodes } from '../auth/codes';
 import { ApiError } from '../http/apiError';
 import type { Ledger } from '../records/ledger';
-import { addRow, editRow, requireRow } from './rows';
+import { addRow, editRow, requireRow } from '../records/rows';
 
 type User = FieldValues<'users'>;
 

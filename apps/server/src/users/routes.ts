@@ -1,29 +1,17 @@
 import { assignmentsBody, inviteBody, organizationBody, userEditBody } from '@ngo/domain';
-import type { FastifyRequest } from 'fastify';
 import { ADMIN_ONLY, type Routes } from '../http/access';
 import { read, readId } from '../http/input';
-import type { Ledger } from '../records/ledger';
-import { writeRecords } from '../records/writeRecords';
+import { writing } from '../http/writing';
 import { assignCommunities } from './assignments';
 import { inviteUser, renewCode } from './invitations';
 import { deactivateUser, editUser, reactivateUser } from './manage';
-import { editRow, requireRow } from './rows';
+import { editRow, requireRow } from '../records/rows';
 
 export const userRoutes: Routes = (app, context) => {
-  const writing =
-    <T>(work: (ledger: Ledger, by: string, request: FastifyRequest) => Promise<T>) =>
-    async (request: FastifyRequest) => {
-      const { orgId, user } = request.caller;
-      const written = await writeRecords(context, orgId, (ledger) =>
-        work(ledger, user.id, request),
-      );
-      return written.outcome;
-    };
-
   app.put(
     '/organization',
     ADMIN_ONLY,
-    writing(async (ledger, by, { body }) => {
+    writing(context, async (ledger, by, { body }) => {
       await editRow(ledger, by, 'organizations', ledger.orgId, read(organizationBody, body));
       return requireRow(ledger, 'organizations', ledger.orgId);
     }),
@@ -37,14 +25,14 @@ export const userRoutes: Routes = (app, context) => {
   app.patch(
     '/users/:id',
     ADMIN_ONLY,
-    writing((ledger, by, request) =>
+    writing(context, (ledger, by, request) =>
       editUser(ledger, by, readId(request), read(userEditBody, request.body)),
     ),
   );
   app.put(
     '/users/:id/communities',
     ADMIN_ONLY,
-    writing((ledger, by, request) => {
+    writing(context, (ledger, by, request) => {
       const { community_ids } = read(assignmentsBody, request.body);
       return assignCommunities(ledger, by, readId(request), community_ids);
     }),
@@ -52,11 +40,11 @@ export const userRoutes: Routes = (app, context) => {
   app.post(
     '/users/:id/deactivate',
     ADMIN_ONLY,
-    writing((ledger, by, request) => deactivateUser(ledger, by, readId(request))),
+    writing(context, (ledger, by, request) => deactivateUser(ledger, by, readId(request))),
   );
   app.post(
     '/users/:id/reactivate',
     ADMIN_ONLY,
-    writing((ledger, by, request) => reactivateUser(ledger, by, readId(request))),
+    writing(context, (ledger, by, request) => reactivateUser(ledger, by, readId(request))),
   );
 };

@@ -33,7 +33,7 @@ const described = {
 
 export const ENTITIES: Record<Table, Entity> = described;
 
-export type RowMeta = {
+type RowMeta = {
   id: string;
   created_at: string;
   updated_at: string;

@@ -6,7 +6,7 @@ import * as f from './fields';
 const PRIORITIES = ['low', 'normal', 'urgent'] as const;
 
 /** `merged`: it met another device's move and prevailed. `not_applied`: the other move did. */
-export type UpdateOutcome = 'applied' | 'merged' | 'not_applied';
+type UpdateOutcome = 'applied' | 'merged' | 'not_applied';
 
 const service = {
   household_id: householdOwner(),

@@ -5,9 +5,12 @@ import { isMove } from './statusMove';
 
 type Request = Row<'service_requests'>;
 
+const endOf = ({ closed_at }: Pick<Request, 'closed_at'>, now: number) =>
+  closed_at ? Date.parse(closed_at) : now;
+
 /** Whole days. Age stops when the request closes. */
 export function requestAge(request: Pick<Request, 'created_at' | 'closed_at'>, now: number) {
-  const end = request.closed_at ? Date.parse(request.closed_at) : now;
+  const end = endOf(request, now);
   return Math.max(0, Math.floor((end - Date.parse(request.created_at)) / DAY));
 }
 
@@ -27,7 +30,7 @@ export function timeInStatuses(
   now: number,
 ) {
   const spent = new Map<RequestStatus, number>();
-  const end = request.closed_at ? Date.parse(request.closed_at) : now;
+  const end = endOf(request, now);
   let status: RequestStatus = 'open';
   let since = Date.parse(request.created_at);
   const stayUntil = (moment: number) => {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { isId } from '../entities/fields';
 import { LIMITS } from '../limits';
+import { id } from './scalars';
 import { operation } from './sync';
 
 /** `GET /devices`: how each phone or browser stood when it last reached the server. */
@@ -16,7 +16,7 @@ export const devicesReply = z.object({
   ),
 });
 
-export const heldChange = z.object({
+const heldChange = z.object({
   user_id: z.string(),
   /** The change's first `op_id`. */
   change_id: z.string(),
@@ -31,7 +31,5 @@ export const heldChangesReply = z.object({ changes: z.array(heldChange) });
 
 /** `POST /held-changes/dismiss`: those that an administrator has seen to. */
 export const dismissBody = z.object({
-  change_ids: z
-    .array(z.string().refine(isId, 'Expected a UUID.'))
-    .max(LIMITS.pushOperations, 'Dismiss at most 1,000 changes at a time.'),
+  change_ids: z.array(id).max(LIMITS.pushOperations, 'Dismiss at most 1,000 changes at a time.'),
 });

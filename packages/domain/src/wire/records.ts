@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import * as f from '../entities/fields';
-
-const value = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+import { value } from './scalars';
 
 /** `GET /records/:table/:id/history`, newest first. Each change is `[old, new]`. */
 export const historyReply = z.object({

@@ -1,18 +1,16 @@
 import * as z from 'zod';
-import { isId } from '../entities/fields';
 import { TABLES } from '../entities/tables';
 import { LIMITS } from '../limits';
 import { REASONS } from '../rules/refusal';
 import { scopeReply } from './accounts';
 import type { PackedColumn } from './packing';
+import { id, value } from './scalars';
 
 /** Raised when app and server can no longer understand each other's sync calls. */
 export const PROTOCOL = 2;
 export const PROTOCOL_HEADER = 'x-sync-protocol';
 
-const id = z.string().refine(isId, 'Expected a UUID.');
 const timestamp = z.iso.datetime({ offset: true });
-const value = z.union([z.string(), z.number(), z.boolean(), z.null()]);
 const values = z.record(z.string(), value);
 /** Names one commit on the server. A server that lacks it has been restored from a backup. */
 const mark = z.string().regex(/^[\w-]{1,40}$/);
@@ -56,7 +54,7 @@ export const waitQuery = z.object({
   seconds: count.max(LIMITS.waitSeconds).default(LIMITS.waitSeconds),
 });
 
-export const result = z.object({
+const result = z.object({
   op_id: z.string().nullable(),
   status: z.enum(['accepted', 'merged', 'rejected']),
   /** The row's version; for a request update, its request's. Zero when there is none to tell. */

@@ -4,7 +4,7 @@ import { IN_LIST, putObjects } from '../store/rows';
 import type { Reader } from '../store/store';
 import type { RowKey } from './rowKey';
 
-export type EntryState = 'pending' | 'sending' | 'failed' | 'rejected';
+type EntryState = 'pending' | 'sending' | 'failed' | 'rejected';
 
 /** One change in the Outbox. */
 export interface Entry {

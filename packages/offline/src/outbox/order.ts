@@ -1,4 +1,4 @@
-import { LINKS } from '@ngo/domain';
+import { addToList, LINKS } from '@ngo/domain';
 import type { Entry } from './entries';
 import { keyOf, type RowKey } from './rowKey';
 
@@ -39,7 +39,7 @@ export class Order {
   /** A row's next change waits for this one's result. Its children may follow it in one batch. */
   pass(entry: Entry, { goesNow }: { goesNow: boolean }) {
     const note = (index: Map<RowKey, Entry[]>, keys: RowKey[]) => {
-      for (const key of keys) (index.get(key) ?? index.set(key, []).get(key))?.push(entry);
+      for (const key of keys) addToList(index, key, entry);
     };
     note(this.touching, entry.touches);
     if (goesNow) return;

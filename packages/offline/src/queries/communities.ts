@@ -1,9 +1,9 @@
 import type { Reader } from '../store/store';
-import { countRows, matches, selectRows, where, type Page } from './select';
+import { BY_NAME, countRows, matches, selectRows, where, type Page } from './select';
 
 const byName = (page: Page, search: string) => ({
   where: matches(search),
-  orderBy: 'r.search, r.id',
+  orderBy: BY_NAME,
   page,
 });
 

@@ -1,9 +1,17 @@
 import { donorStage, type Row } from '@ngo/domain';
 import { IN_LIST } from '../store/rows';
 import type { Reader } from '../store/store';
-import { allOf, countRows, matches, selectRows, where, type Condition, type Page } from './select';
+import {
+  allOf,
+  BY_NAME,
+  countRows,
+  matches,
+  selectRows,
+  where,
+  type Condition,
+  type Page,
+} from './select';
 
-const BY_NAME = 'r.search, r.id';
 const GIFTS = 'from contributions where donor_id = r.id and deleted = 0';
 const LAST_GIFT = `select max(date) ${GIFTS}`;
 

@@ -1,4 +1,5 @@
 import {
+  addToList,
   idNumberKey,
   keysLike,
   keysWithASlip,
@@ -93,8 +94,7 @@ async function readNamesakes(sql: Reader, table: Mergeable, communityId: string)
   const keys = nameKeys(all?.names ?? '');
   const namesakes = new Map<string, number[]>();
   (JSON.parse(all?.rowids ?? '[]') as number[]).forEach((rowid, index) => {
-    const key = keys[index] ?? '';
-    namesakes.set(key, [...(namesakes.get(key) ?? []), rowid]);
+    addToList(namesakes, keys[index] ?? '', rowid);
   });
   return namesakes;
 }

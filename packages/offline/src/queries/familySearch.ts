@@ -2,7 +2,17 @@ import type { Row } from '@ngo/domain';
 import { IN_LIST } from '../store/rows';
 import type { Reader } from '../store/store';
 import { rareMatches } from './rareMatches';
-import { allOf, anyOf, matches, searchTerms, selectRows, where, within, type Page } from './select';
+import {
+  allOf,
+  anyOf,
+  COMMUNITY_NAME,
+  matches,
+  searchTerms,
+  selectRows,
+  where,
+  within,
+  type Page,
+} from './select';
 
 export interface FamilySearch {
   /** Without it, every community on this device is searched. */
@@ -72,7 +82,7 @@ export async function searchFamilies(sql: Reader, page: Page, search: FamilySear
     {
       extra: {
         size: `select count(*) ${LIVING_HERE}`,
-        community: 'select name from communities where id = r.community_id',
+        community: COMMUNITY_NAME,
       },
       where: allOf(
         communityId && where('r.community_id = ?', communityId),

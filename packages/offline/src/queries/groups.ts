@@ -1,11 +1,11 @@
 import type { Reader } from '../store/store';
-import { selectRows, where, type Page } from './select';
+import { BY_NAME, selectRows, where, type Page } from './select';
 
 export function listGroups(sql: Reader, page: Page, communityId: string) {
   return selectRows<'groups', { size: number }>(sql, 'groups', {
     extra: { size: 'select count(*) from group_members where group_id = r.id and deleted = 0' },
     where: where('r.community_id = ?', communityId),
-    orderBy: 'r.search, r.id',
+    orderBy: BY_NAME,
     page,
   });
 }

@@ -3,7 +3,7 @@ import { titleOf } from '../outbox/title';
 import { recordSource } from '../store/rows';
 import type { Reader } from '../store/store';
 import { assigneeOptions } from './requests';
-import { allOf, matches, selectRows, where, type Page } from './select';
+import { allOf, BY_NAME, matches, selectRows, where, type Page } from './select';
 import { activeServiceOptions, beneficiaryOptions, householdMemberOptions } from './serviceChoices';
 
 /** The links of a record that decide what its other links may be. */
@@ -40,7 +40,7 @@ export async function linkOptions(
   const community = await communityOfTick(sql, target, links);
   const rows: AnyRow[] = await selectRows(sql, target, {
     where: allOf(community && where('r.community_id = ?', community), matches(search)),
-    orderBy: 'r.search, r.id',
+    orderBy: BY_NAME,
     page,
   });
   return Promise.all(

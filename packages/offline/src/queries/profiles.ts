@@ -1,6 +1,15 @@
 import { isFinal } from '@ngo/domain';
 import type { Reader } from '../store/store';
-import { allOf, countRows, findRow, matches, selectRows, where, type Page } from './select';
+import {
+  allOf,
+  COMMUNITY_NAME,
+  countRows,
+  findRow,
+  matches,
+  selectRows,
+  where,
+  type Page,
+} from './select';
 
 /** The column by which requests and services belong to a household, or to one member. */
 export type ProfileLink = 'household_id' | 'member_id';
@@ -101,7 +110,7 @@ export async function readDeletionReach(sql: Reader, table: 'households' | 'memb
 /** For a picker: where a member could move to. */
 export async function otherHouseholdOptions(sql: Reader, page: Page, search: string, id: string) {
   const rows = await selectRows<'households', { community: string }>(sql, 'households', {
-    extra: { community: 'select name from communities where id = r.community_id' },
+    extra: { community: COMMUNITY_NAME },
     where: allOf(where('r.id != ?', id), matches(search)),
     // The order of the index, so that a page needs no sorting.
     orderBy: 'r.community_id, r.search',

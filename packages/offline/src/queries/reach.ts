@@ -1,4 +1,4 @@
-import { foldText } from '@ngo/domain';
+import { addToList, foldText } from '@ngo/domain';
 import type { Reader } from '../store/store';
 import { allOf, where } from './select';
 
@@ -69,7 +69,7 @@ export async function readReaches(sql: Reader) {
   return (id: string) => tally(work.filter(({ initiative_id }) => initiative_id === id));
 }
 
-export interface ReportLine extends Reach {
+interface ReportLine extends Reach {
   key: string;
   /** Null for work that belongs to no initiative. */
   initiative: string | null;
@@ -92,8 +92,7 @@ export async function funderReport(sql: Reader, filter: Required<ReachFilter>) {
   const keyOf = (community: string | null, initiative: string | null) =>
     `${community}${initiatives.has(initiative) ? (initiative ?? '') : ''}`;
   for (const part of work) {
-    const key = keyOf(part.community_id, part.initiative_id);
-    byLine.set(key, [...(byLine.get(key) ?? []), part]);
+    addToList(byLine, keyOf(part.community_id, part.initiative_id), part);
   }
   const lines: ReportLine[] = [];
   for (const [initiativeId, initiative] of initiatives) {

@@ -1,4 +1,5 @@
 import { readTrail, type Value } from '@ngo/domain';
+import { IN_LIST } from '../store/rows';
 import type { Reader } from '../store/store';
 import { firstRequests } from './requests';
 import { selectRows, where, type Shown } from './select';
@@ -54,7 +55,7 @@ function deliveryEvents(record: Delivery): TimelineEntry[] {
 }
 
 async function rowsById<T extends 'users' | 'service_types'>(sql: Reader, table: T, ids: Value[]) {
-  const condition = where('r.id in (select value from json_each(?))', JSON.stringify(ids));
+  const condition = where(`r.id ${IN_LIST}`, JSON.stringify(ids));
   const rows = await selectRows(sql, table, { where: condition, withDeleted: true });
   return Object.fromEntries(rows.map((row) => [row.id, row]));
 }

@@ -1,7 +1,7 @@
 import { DAY, OPEN_STATUSES, toTimestamp, type RequestStatus, type Row } from '@ngo/domain';
 import type { Reader } from '../store/store';
 import { requestMatches } from './requestSearch';
-import { allOf, matches, selectRows, where, type Page, type Shown } from './select';
+import { allOf, BY_NAME, matches, selectRows, where, type Page, type Shown } from './select';
 
 export interface RequestFilter {
   id?: string;
@@ -134,7 +134,7 @@ export async function assigneeOptions(
   const rows = await selectRows(sql, 'users', {
     join: 'join users u on u.id = r.id',
     where: allOf(where(canSee, householdId), matches(search)),
-    orderBy: 'r.search, r.id',
+    orderBy: BY_NAME,
     page,
   });
   return rows.map(({ id, name }) => ({ id, label: name }));

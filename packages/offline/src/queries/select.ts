@@ -55,6 +55,10 @@ export function matches(typed: string, column = 'r.search', slot = '?'): Conditi
   );
 }
 
+/** A table's search text starts with its name. */
+export const BY_NAME = 'r.search, r.id';
+export const COMMUNITY_NAME = 'select name from communities where id = r.community_id';
+
 export interface Selection<Extra> {
   /** SQL for each further column. The table itself is `r`. */
   extra?: Record<keyof Extra, string>;

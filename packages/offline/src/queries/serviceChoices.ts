@@ -1,9 +1,16 @@
 import type { Reader } from '../store/store';
 import { familyMatches } from './familySearch';
 import { listRequests } from './requests';
-import { allOf, findRow, matches, selectRows, where, type Page } from './select';
-
-const byName = 'r.search, r.id';
+import {
+  allOf,
+  BY_NAME,
+  COMMUNITY_NAME,
+  findRow,
+  matches,
+  selectRows,
+  where,
+  type Page,
+} from './select';
 
 /** Found by its own details or by a member's. */
 export async function beneficiaryOptions(sql: Reader, page: Page, search: string) {
@@ -11,7 +18,7 @@ export async function beneficiaryOptions(sql: Reader, page: Page, search: string
     sql,
     'households',
     {
-      extra: { community: 'select name from communities where id = r.community_id' },
+      extra: { community: COMMUNITY_NAME },
       where: allOf(await familyMatches(sql, search)),
       orderBy: 'r.search, r.rowid',
       page,
@@ -26,13 +33,13 @@ export async function beneficiaryOptions(sql: Reader, page: Page, search: string
 
 export async function householdMemberOptions(sql: Reader, page: Page, search: string, id: string) {
   const condition = allOf(where('r.household_id = ?', id), matches(search));
-  const rows = await selectRows(sql, 'members', { where: condition, orderBy: byName, page });
+  const rows = await selectRows(sql, 'members', { where: condition, orderBy: BY_NAME, page });
   return rows.map(({ id, name }) => ({ id, label: name }));
 }
 
 export async function activeServiceOptions(sql: Reader, page: Page, search: string) {
   const condition = allOf(where('r.active'), matches(search));
-  const rows = await selectRows(sql, 'service_types', { where: condition, orderBy: byName, page });
+  const rows = await selectRows(sql, 'service_types', { where: condition, orderBy: BY_NAME, page });
   return rows.map(({ id, name, unit }) => ({ id, label: name, description: unit }));
 }
 

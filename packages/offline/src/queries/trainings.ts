@@ -1,5 +1,5 @@
 import type { Reader } from '../store/store';
-import { allOf, matches, selectRows, where, type Page, type Shown } from './select';
+import { allOf, COMMUNITY_NAME, matches, selectRows, where, type Page, type Shown } from './select';
 
 interface TrainingFacts {
   community: string;
@@ -9,7 +9,7 @@ interface TrainingFacts {
 export type ListedTraining = Shown<'trainings'> & TrainingFacts;
 
 const extra = {
-  community: 'select name from communities where id = r.community_id',
+  community: COMMUNITY_NAME,
   initiative: 'select name from initiatives where id = r.initiative_id and deleted = 0',
   sessions: 'select count(*) from sessions where training_id = r.id and deleted = 0',
 };

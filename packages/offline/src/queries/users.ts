@@ -1,5 +1,5 @@
 import type { Reader } from '../store/store';
-import { matches, selectRows, where, type Page } from './select';
+import { BY_NAME, matches, selectRows, where, type Page } from './select';
 
 export function listUsers(sql: Reader, page: Page, search: string) {
   return selectRows<'users', { communities: number }>(sql, 'users', {
@@ -19,6 +19,6 @@ export function communitiesAssignedTo(sql: Reader, userId: string) {
       'r.id in (select community_id from community_assignments where user_id = ? and deleted = 0)',
       userId,
     ),
-    orderBy: 'r.search, r.id',
+    orderBy: BY_NAME,
   });
 }

@@ -19,7 +19,7 @@ const ROWS_A_STATEMENT = 200;
 export const IN_LIST = 'in (select value from json_each(?))';
 
 /** Inserts or replaces many rows in few calls, because on a phone the calls are the cost. */
-export async function putColumns(sql: Sql, table: string, columns: Columns) {
+async function putColumns(sql: Sql, table: string, columns: Columns) {
   const filled = Object.entries(columns).filter(([, cells]) => cells.some((cell) => cell !== null));
   const names = filled.map(([name]) => name);
   const cells = filled.map(([, column]) => column);
@@ -38,7 +38,7 @@ export async function putColumns(sql: Sql, table: string, columns: Columns) {
   }
 }
 
-export const toColumns = <T>(names: string[], rows: T[], cell: (row: T, name: string) => Cell) =>
+const toColumns = <T>(names: string[], rows: T[], cell: (row: T, name: string) => Cell) =>
   Object.fromEntries(names.map((name) => [name, rows.map((row) => cell(row, name))]));
 
 export const putObjects = (sql: Sql, table: string, rows: Record<string, Cell>[]) =>

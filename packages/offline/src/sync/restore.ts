@@ -1,4 +1,4 @@
-import { LIMITS, TABLES, marksReply } from '@ngo/domain';
+import { chunks, LIMITS, marksReply, TABLES } from '@ngo/domain';
 import type { Api } from '../api/api';
 import { UNSENT, readEntries, writeEntries, type Entry } from '../outbox/entries';
 import { journalMarks, takeFromJournal } from '../outbox/journal';
@@ -11,8 +11,8 @@ import { fetchSealKeys, unsealRecords } from './seals';
 /** Those of a device's marks whose commits the server no longer has. */
 export async function lostMarks(api: Api, marks: string[], timeoutMs?: number) {
   const lost: string[] = [];
-  for (let start = 0; start < marks.length; start += LIMITS.pushOperations) {
-    const body = { marks: marks.slice(start, start + LIMITS.pushOperations) };
+  for (const some of chunks(marks, LIMITS.pushOperations)) {
+    const body = { marks: some };
     const reply = await api.call('POST', '/sync/marks', { body, reply: marksReply, timeoutMs });
     lost.push(...reply.unknown);
   }

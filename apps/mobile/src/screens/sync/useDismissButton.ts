@@ -1,4 +1,4 @@
-import { LIMITS } from '@ngo/domain';
+import { chunks, LIMITS } from '@ngo/domain';
 import { toast, useConfirm, type ButtonProps } from '@/components';
 import { useAction, useOnlineChange } from '@/hooks';
 import { t } from '@/i18n';
@@ -15,8 +15,7 @@ export function useDismissButton(changes: Held[], label: string): ButtonProps | 
     const question = { title: text.question(ids.length), message: text.warning };
     if (!(await confirm({ ...question, confirmLabel: text.one, danger: true }))) return;
     await online(async (api) => {
-      for (let start = 0; start < ids.length; start += LIMITS.pushOperations) {
-        const change_ids = ids.slice(start, start + LIMITS.pushOperations);
+      for (const change_ids of chunks(ids, LIMITS.pushOperations)) {
         await api.call('POST', '/held-changes/dismiss', { body: { change_ids } });
       }
     });

@@ -1,6 +1,6 @@
 import { newRow, type AnyRow, type Row, type Table, type Values } from '@ngo/domain';
 import { ApiError } from '../http/apiError';
-import type { Ledger } from '../records/ledger';
+import type { Ledger } from './ledger';
 
 export async function requireRow<T extends Table>(ledger: Ledger, table: T, id: string) {
   const row: Row<T> | undefined = await ledger.get(table, id);
