@@ -4,7 +4,7 @@ import { makeStyles, radius, shadow, space } from '@/theme';
 import { DetailLines, type Line } from './DetailLine';
 import { Row } from './layout';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable } from './buttons/Touchable';
 
 interface Props {
   title?: string;

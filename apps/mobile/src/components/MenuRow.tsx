@@ -5,7 +5,7 @@ import { makeStyles, radius, shadow, space } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Fill } from './layout';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable } from './buttons/Touchable';
 
 interface Props {
   label: string;

@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, space } from '@/theme';
-import { floatingButtonClearance } from './AddButton';
-import { ErrorState } from './EmptyState';
+import { floatingButtonClearance } from './buttons/AddButton';
+import { ErrorState } from './feedback/EmptyState';
 import { Fill, Stack } from './layout';
 import { keyboardWhileScrolling } from './Screen';
-import { Skeleton } from './Skeleton';
+import { Skeleton } from './feedback/Skeleton';
 import { Pinned } from './textSize';
 
 export interface Paged<Item> {

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { column, makeStyles, space, useRoom } from '@/theme';
-import { floatingButtonClearance } from './AddButton';
+import { floatingButtonClearance } from './buttons/AddButton';
 import { Pinned } from './textSize';
 
 export const keyboardWhileScrolling = {

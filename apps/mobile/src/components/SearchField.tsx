@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
+import { IconButton } from './buttons/IconButton';
 import { Input } from './Input';
 
 interface Props {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button, type ButtonProps } from './Button';
+import { Button, type ButtonProps } from './buttons/Button';
 import { Row } from './layout';
 import { Text } from './Text';
 

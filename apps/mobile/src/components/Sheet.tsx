@@ -11,7 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { column, makeStyles, radius, space, useRoom } from '@/theme';
-import { IconButton } from './IconButton';
+import { IconButton } from './buttons/IconButton';
 import { Fill, Row } from './layout';
 import { keyboardWhileScrolling } from './Screen';
 import { Text } from './Text';

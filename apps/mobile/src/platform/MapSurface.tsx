@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import { Fragment } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { METRES_PER_DEGREE, type MapFrame } from '@/components/mapFrame';
-import { PointsPlot } from '@/components/PointsPlot';
+import { METRES_PER_DEGREE, type MapFrame } from '@/components/map/mapFrame';
+import { PointsPlot } from '@/components/map/PointsPlot';
 import { usePalette } from '@/theme';
 
 function TileMap({ frame }: { frame: MapFrame }) {

@@ -1,1 +1,1 @@
-export { PointsPlot as MapSurface } from '@/components/PointsPlot';
+export { PointsPlot as MapSurface } from '@/components/map/PointsPlot';

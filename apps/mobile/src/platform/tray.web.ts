@@ -1,4 +1,4 @@
-import { hideToast, LONG_TOAST, toast } from '@/components/toast';
+import { hideToast, LONG_TOAST, toast } from '@/components/feedback/toast';
 import type { Push, Tray } from '@/notifications/types';
 
 const listeners = new Set<(requestId: string) => void>();

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { CheckRow } from '../CheckRow';
-import { ChipGroup, type Option } from '../ChipGroup';
+import { CheckRow } from '../choices/CheckRow';
+import { ChipGroup, type Option } from '../choices/ChipGroup';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface Props<Output> extends FieldProps<Output> {

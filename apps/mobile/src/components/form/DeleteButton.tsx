@@ -1,7 +1,7 @@
 import type { Row, Table } from '@ngo/domain';
 import { useDeleteRecord, type DeletionWords } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
-import { Button } from '../Button';
+import { Button } from '../buttons/Button';
 
 interface Props<T extends Table> {
   table: T;

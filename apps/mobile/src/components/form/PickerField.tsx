@@ -9,7 +9,7 @@ import { Icon } from '../Icon';
 import { useInputStyles } from '../Input';
 import { Fill } from '../layout';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../buttons/Touchable';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { PickerSheet, type PickerOption, type PickerSource } from './PickerSheet';
 

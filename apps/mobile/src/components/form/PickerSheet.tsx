@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { usePagedQuery, type PagedQuery } from '@/hooks/useLocalQuery';
 import { t } from '@/i18n';
-import { CheckRow } from '../CheckRow';
-import { EmptyState, NoMatches } from '../EmptyState';
+import { CheckRow } from '../choices/CheckRow';
+import { EmptyState, NoMatches } from '../feedback/EmptyState';
 import { PagedList } from '../PagedList';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';

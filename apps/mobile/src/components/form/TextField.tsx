@@ -2,7 +2,7 @@ import { useId, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { t } from '@/i18n';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../buttons/IconButton';
 import { Input, type InputProps } from '../Input';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
-import { Icon } from './Icon';
-import { Fill } from './layout';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Icon } from '../Icon';
+import { Fill } from '../layout';
+import { Text } from '../Text';
+import { Touchable } from '../buttons/Touchable';
 
 const icons = {
   checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },

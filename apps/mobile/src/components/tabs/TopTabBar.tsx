@@ -2,9 +2,9 @@ import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { t } from '@/i18n';
 import { column, makeStyles, space, useRoom } from '@/theme';
-import { Text } from './Text';
-import { Pinned } from './textSize';
-import { Touchable } from './Touchable';
+import { Text } from '../Text';
+import { Pinned } from '../textSize';
+import { Touchable } from '../buttons/Touchable';
 
 interface Props {
   tabs: { key: string; title: string }[];

@@ -1,7 +1,7 @@
 import { ActivityIndicator, type ViewProps } from 'react-native';
 import { makeStyles, radius, space } from '@/theme';
-import { Icon, type IconName } from './Icon';
-import { Text, useInk } from './Text';
+import { Icon, type IconName } from '../Icon';
+import { Text, useInk } from '../Text';
 import { Touchable } from './Touchable';
 
 const inks = { primary: 'onPrimary', tonal: 'primary', text: 'primary', danger: 'danger' } as const;

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import type { ReactNode } from 'react';
 import { radius, space, usePalette, type Tone } from '@/theme';
-import { Button, type ButtonProps } from './Button';
-import { Icon, type IconName } from './Icon';
-import { Fill, Row } from './layout';
-import { Text } from './Text';
+import { Button, type ButtonProps } from '../buttons/Button';
+import { Icon, type IconName } from '../Icon';
+import { Fill, Row } from '../layout';
+import { Text } from '../Text';
 
 export const toneIcons: Record<Tone, IconName> = {
   success: 'check-circle-outline',

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useRoom } from '@/theme';
 import { Button, type ButtonProps } from './Button';
-import { Row } from './layout';
+import { Row } from '../layout';
 
 /** Buttons that share a line while they fit. They are tonal unless they say otherwise. */
 export function ActionRow({ actions }: { actions: (ButtonProps | false)[] }) {

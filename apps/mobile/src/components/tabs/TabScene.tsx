@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
-import { Fill } from './layout';
+import { Fill } from '../layout';
 
 const hidden = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { t } from '@/i18n';
 import { makeStyles, radius, space } from '@/theme';
-import { Card } from './Card';
-import { Stack } from './layout';
+import { Card } from '../Card';
+import { Stack } from '../layout';
 
 const widths = ['55%', '85%', '70%'] as const;
 

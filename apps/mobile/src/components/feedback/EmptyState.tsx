@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { describeError } from '@/describeError';
 import { t } from '@/i18n';
 import { makeStyles, radius, space } from '@/theme';
-import { Button, type ButtonProps } from './Button';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Button, type ButtonProps } from '../buttons/Button';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
 
 interface Props {
   icon: IconName;

@@ -3,7 +3,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { t } from '@/i18n';
 import { space, usePalette } from '@/theme';
 import type { MapFrame } from './mapFrame';
-import { Text } from './Text';
+import { Text } from '../Text';
 
 const SIDE = 200;
 const GRID = Array.from({ length: 21 }, (_, line) => (line - 10) * (SIDE / 4))

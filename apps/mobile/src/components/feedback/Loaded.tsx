@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { t } from '@/i18n';
 import { EmptyState, ErrorState } from './EmptyState';
-import { Screen } from './Screen';
+import { Screen } from '../Screen';
 import { Skeleton } from './Skeleton';
 
 export interface Loadable<Data> {

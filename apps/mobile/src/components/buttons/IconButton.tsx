@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Icon, type IconName } from './Icon';
-import type { InkColor } from './Text';
+import { Icon, type IconName } from '../Icon';
+import type { InkColor } from '../Text';
 import { Touchable } from './Touchable';
 
 interface Props {

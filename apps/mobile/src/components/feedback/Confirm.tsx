@@ -3,10 +3,10 @@ import { Keyboard, Modal, Platform, ScrollView, StyleSheet } from 'react-native'
 import { Dialog, Portal } from 'react-native-paper';
 import { t } from '@/i18n';
 import { radius, space } from '@/theme';
-import { Button } from './Button';
-import { Row } from './layout';
-import { Text } from './Text';
-import { Pinned } from './textSize';
+import { Button } from '../buttons/Button';
+import { Row } from '../layout';
+import { Text } from '../Text';
+import { Pinned } from '../textSize';
 
 export interface Question {
   title: string;

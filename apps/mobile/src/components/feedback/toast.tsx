@@ -3,10 +3,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { describeError } from '@/describeError';
 import { makeStyles, radius, raisedShadow, space, touchTarget, type Tone } from '@/theme';
-import { Icon } from './Icon';
-import { Fill } from './layout';
+import { Icon } from '../Icon';
+import { Fill } from '../layout';
 import { toneIcons } from './Notice';
-import { Text } from './Text';
+import { Text } from '../Text';
 
 interface Options {
   tone?: Tone;

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { makeStyles, radius, space } from '@/theme';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../buttons/Touchable';
 
 interface Props {
   label: string;
