@@ -6,6 +6,7 @@ import { DeviceStorage, devicePorts } from '../support/devicePorts';
 import { injectHttp } from '../support/injectHttp';
 
 const SERVER = 'https://ngo.example.org';
+// The accounts in tests/stored have this password too.
 const PASSWORD = 'a long password';
 
 /** A phone with the real engine. `network` stands between it and the server. */
