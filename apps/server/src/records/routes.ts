@@ -1,6 +1,4 @@
 import {
-  ENTITIES,
-  LINKS,
   MERGEABLE,
   RESTORABLE,
   TABLES,
@@ -9,7 +7,6 @@ import {
   planDistinct,
   planMerge,
   planRestore,
-  type HistoryReply,
   type Stamp,
   type Table,
   type Write,
@@ -17,24 +14,15 @@ import {
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { ADMIN_ONLY, type Routes } from '../http/access';
-import { ApiError } from '../http/apiError';
 import { read, readId } from '../http/input';
 import { writing } from '../http/writing';
 import { requireRow } from './rows';
-import { readHistory, readMergedIds } from './history';
+import { readHistory } from './history';
 import type { Ledger } from './ledger';
-import { readActor } from './scope';
+import { readVisibleHistory } from './visibleHistory';
 
 const readTable = <T extends Table>({ params }: FastifyRequest, tables: readonly T[]) =>
   read(z.object({ table: z.enum(tables) }), params).table;
-
-/** What a row belonged to before may lie outside a field worker's scope. */
-const hiddenLinks = (table: Table) => [
-  'merged_into',
-  ...LINKS[table]
-    .filter((link) => ENTITIES[link.table].audience === 'community')
-    .map((link) => link.field),
-];
 
 export const recordRoutes: Routes = (app, context) => {
   const applying = (
@@ -47,36 +35,9 @@ export const recordRoutes: Routes = (app, context) => {
       return { changed: writes.length };
     });
 
-  app.get('/records/:table/:id/history', async (request): Promise<HistoryReply> => {
-    const { caller } = request;
-    const table = readTable(request, TABLES);
-    const actor = await readActor(context.db, caller);
-    const isAdmin = actor.role === 'admin';
-    async function historyInScope(id: string) {
-      const all = await readHistory(context.db, caller.orgId, table, id);
-      // The newest entry says which community the row is in now.
-      return isAdmin || actor.communityIds.has(all[0]?.audience ?? '') ? all : [];
-    }
-    const entries = await historyInScope(readId(request));
-    if (entries.length === 0) {
-      throw new ApiError(
-        404,
-        'not_found',
-        'This record has not reached the server, or is not yours to see.',
-      );
-    }
-    for (const id of await readMergedIds(context.db, caller.orgId, table, readId(request))) {
-      entries.push(...(await historyInScope(id)));
-    }
-    entries.sort((a, b) => b.seq - a.seq);
-    const hidden = isAdmin ? [] : hiddenLinks(table);
-    return {
-      entries: entries.map(({ seq, row_id, user_id, at, changes }) => {
-        for (const field of hidden) if (field in changes) changes[field] = [null, null];
-        return { seq, row_id, user_id, at, changes };
-      }),
-    };
-  });
+  app.get('/records/:table/:id/history', (request) =>
+    readVisibleHistory(context.db, request.caller, readTable(request, TABLES), readId(request)),
+  );
 
   app.post(
     '/records/:table/:id/restore',

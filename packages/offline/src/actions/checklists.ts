@@ -1,5 +1,5 @@
 import type { Editor } from '../outbox/editor';
-import { CHECKLIST_OWNER, type Checklist } from '../queries/checklists';
+import { CHECKLIST_OWNER, type Checklist } from '../queries/programmes/checklists';
 import { selectRows, where } from '../queries/select';
 
 /** Puts a member on a checklist or takes them off. If that is so already, nothing changes. */

@@ -2,9 +2,13 @@ import type { AnyRow, Table } from '@ngo/domain';
 import { titleOf } from '../outbox/title';
 import { recordSource } from '../store/rows';
 import type { Reader } from '../store/store';
-import { assigneeOptions } from './requests';
+import { assigneeOptions } from './requests/requests';
 import { allOf, BY_NAME, matches, selectRows, where, type Page } from './select';
-import { activeServiceOptions, beneficiaryOptions, householdMemberOptions } from './serviceChoices';
+import {
+  activeServiceOptions,
+  beneficiaryOptions,
+  householdMemberOptions,
+} from './requests/serviceChoices';
 
 /** The links of a record that decide what its other links may be. */
 export type Bearings = Partial<

@@ -15,10 +15,7 @@ export interface QueuedChange extends Entry {
 }
 
 /** A record as a change would leave it. Of one that is not on this device, only the change. */
-export async function recordAfter(
-  sql: Reader,
-  { table, row_id, payload }: Operation,
-): Promise<Values> {
+async function recordAfter(sql: Reader, { table, row_id, payload }: Operation): Promise<Values> {
   const row: AnyRow | undefined = await recordSource(sql).get(table, row_id);
   return { ...row, ...payload };
 }
@@ -27,7 +24,7 @@ export async function titleOfOperation(sql: Reader, operation: Operation) {
   return titleOf(recordSource(sql), operation.table, await recordAfter(sql, operation));
 }
 
-export async function asQueuedChange(
+async function asQueuedChange(
   sql: Reader,
   entry: Entry,
   waitsFor: Entry | null = null,
@@ -82,4 +79,11 @@ export async function hasSeveralOutOfScope(sql: Reader): Promise<boolean> {
 export async function discardedWith(sql: Reader, opId: string): Promise<Entry[]> {
   const entry = await findEntry(sql, opId);
   return entry ? dependantsOf(await entriesAfter(sql, entry), entry) : [];
+}
+
+/** Null once the change has been dealt with. */
+export async function findRejectedChange(sql: Reader, opId: string) {
+  const entry = await findEntry(sql, opId);
+  if (entry?.state !== 'rejected') return null;
+  return { change: await asQueuedChange(sql, entry), record: await recordAfter(sql, entry) };
 }

@@ -1,5 +1,5 @@
 import { isFinal } from '@ngo/domain';
-import type { Reader } from '../store/store';
+import type { Reader } from '../../store/store';
 import {
   allOf,
   COMMUNITY_NAME,
@@ -9,7 +9,7 @@ import {
   selectRows,
   where,
   type Page,
-} from './select';
+} from '../select';
 
 /** The column by which requests and services belong to a household, or to one member. */
 export type ProfileLink = 'household_id' | 'member_id';

@@ -1,5 +1,5 @@
 import { DAY, OPEN_STATUSES, toTimestamp } from '@ngo/domain';
-import type { Reader } from '../store/store';
+import type { Reader } from '../../store/store';
 
 /** In whole days, both ends included. */
 const AGE_BANDS = [{ min: 0, max: 7 }, { min: 8, max: 30 }, { min: 31, max: 90 }, { min: 91 }];

@@ -1,5 +1,5 @@
-import type { Reader } from '../store/store';
-import { matches, selectRows, type Page } from './select';
+import type { Reader } from '../../store/store';
+import { matches, selectRows, type Page } from '../select';
 
 /** Those in use first, then the deactivated ones. */
 export function listServiceTypes(sql: Reader, page: Page, search: string) {

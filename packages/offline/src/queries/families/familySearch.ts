@@ -1,6 +1,6 @@
 import type { Row } from '@ngo/domain';
-import { IN_LIST } from '../store/rows';
-import type { Reader } from '../store/store';
+import { IN_LIST } from '../../store/rows';
+import type { Reader } from '../../store/store';
 import { rareMatches } from './rareMatches';
 import {
   allOf,
@@ -12,7 +12,7 @@ import {
   where,
   within,
   type Page,
-} from './select';
+} from '../select';
 
 export interface FamilySearch {
   /** Without it, every community on this device is searched. */

@@ -1,4 +1,4 @@
-import { LINKS, type AnyRow, type HistoryReply, type Restorable, type Table } from '@ngo/domain';
+import { LINKS, type AnyRow, type Restorable } from '@ngo/domain';
 import { titleOf } from '../outbox/title';
 import { recordSource } from '../store/rows';
 import type { Reader } from '../store/store';
@@ -26,22 +26,4 @@ export async function listDeleted(sql: Reader, page: Page, table: Restorable) {
   return Promise.all(
     rows.map(async (row) => ({ ...row, title: await titleOf(source, table, row as AnyRow) })),
   );
-}
-
-/** By id, the names of the users and records that a history mentions. */
-export async function namesInHistory(sql: Reader, table: Table, { entries }: HistoryReply) {
-  const source = recordSource(sql);
-  const names: Record<string, string> = {};
-  async function add(target: Table, id: unknown) {
-    if (typeof id !== 'string' || id in names) return;
-    const row: AnyRow | undefined = await source.get(target, id);
-    if (row) names[id] = await titleOf(source, target, row);
-  }
-  for (const { user_id, changes } of entries) {
-    await add('users', user_id);
-    for (const link of LINKS[table]) {
-      for (const id of changes[link.field] ?? []) await add(link.table, id);
-    }
-  }
-  return names;
 }

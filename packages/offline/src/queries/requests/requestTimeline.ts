@@ -1,8 +1,8 @@
 import { readTrail, type Value } from '@ngo/domain';
-import { IN_LIST } from '../store/rows';
-import type { Reader } from '../store/store';
+import { IN_LIST } from '../../store/rows';
+import type { Reader } from '../../store/store';
 import { firstRequests } from './requests';
-import { selectRows, where, type Shown } from './select';
+import { selectRows, where, type Shown } from '../select';
 
 type Delivery = Shown<'service_records'>;
 type Request = Shown<'service_requests'>;

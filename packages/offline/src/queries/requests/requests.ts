@@ -1,28 +1,7 @@
-import { DAY, OPEN_STATUSES, toTimestamp, type RequestStatus, type Row } from '@ngo/domain';
-import type { Reader } from '../store/store';
-import { requestMatches } from './requestSearch';
-import { allOf, BY_NAME, matches, selectRows, where, type Page, type Shown } from './select';
-
-export interface RequestFilter {
-  id?: string;
-  /** `active` is every status that is not final. */
-  status?: RequestStatus | 'active';
-  communityId?: string;
-  householdId?: string;
-  memberId?: string;
-  /** Leaves out the requests of single members. */
-  familyOnly?: boolean;
-  serviceTypeId?: string;
-  assigneeId?: string;
-  unassigned?: boolean;
-  /** Assigned to this user, or made by them and unassigned. */
-  ownedBy?: string;
-  priority?: Row<'service_requests'>['priority'];
-  overdueOn?: string;
-  /** In whole days, both ends included. */
-  age?: { now: number; min?: number; max?: number };
-  search?: string;
-}
+import { OPEN_STATUSES, type RequestStatus } from '@ngo/domain';
+import type { Reader } from '../../store/store';
+import { conditionOf, type RequestFilter } from './requestFilter';
+import { allOf, BY_NAME, matches, selectRows, where, type Page, type Shown } from '../select';
 
 interface Names {
   household_name: string | null;
@@ -49,37 +28,6 @@ const NAMES: Record<keyof Names, string> = {
 function assignedTo(community: string) {
   return `exists (select 1 from community_assignments a
     where a.user_id = u.id and a.community_id = ${community} and a.deleted = 0)`;
-}
-
-function conditionOf(filter: RequestFilter) {
-  const { status, ownedBy, overdueOn, age } = filter;
-  const equals = (column: string, value?: string) => value && where(`r.${column} = ?`, value);
-  // Only the first spelling uses the queue's index, which one beneficiary's list must not walk.
-  const isQueue = !filter.householdId && !filter.memberId;
-  const isActive = where(isQueue ? '(r.closed_at is not null) = 0' : 'r.closed_at is null');
-  const aged = (test: string, now: number, days: number) =>
-    where(
-      `max(0, round((julianday(coalesce(r.closed_at, ?)) - julianday(r.created_at)) * ${DAY})) ${test} ?`,
-      toTimestamp(now),
-      days * DAY,
-    );
-  return allOf(
-    equals('id', filter.id),
-    status === 'active' ? isActive : equals('status', status),
-    equals('community_id', filter.communityId),
-    equals('household_id', filter.householdId),
-    equals('member_id', filter.memberId),
-    filter.familyOnly && where('+r.member_id is null'),
-    equals('service_type_id', filter.serviceTypeId),
-    equals('assignee_id', filter.assigneeId),
-    filter.unassigned && where('r.assignee_id is null'),
-    ownedBy && where('coalesce(r.assignee_id, r.created_by) = ?', ownedBy),
-    equals('priority', filter.priority),
-    overdueOn && allOf(isActive, where('r.due_date < ?', overdueOn)),
-    age?.min !== undefined && aged('>=', age.now, age.min),
-    age?.max !== undefined && aged('<', age.now, age.max + 1),
-    requestMatches(filter.search ?? ''),
-  );
 }
 
 /** Open before closed, then urgent and oldest first. */

@@ -1,7 +1,7 @@
 import { dayIn, isMove, readTrail, type RequestStatus, type Row } from '@ngo/domain';
-import type { Reader } from '../store/store';
+import type { Reader } from '../../store/store';
 import { listProfileRequests, listProfileServices, readHouseholdProfile } from './profiles';
-import { selectRows, where, type Page } from './select';
+import { selectRows, where, type Page } from '../select';
 
 export interface FamilyEvent {
   kind:

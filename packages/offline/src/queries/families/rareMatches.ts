@@ -1,6 +1,6 @@
-import { ROWS_A_BLOCK, lastBlockedRowid, type FamilyTable } from '../store/searchIndex';
-import type { Reader } from '../store/store';
-import { matches, where, type Condition } from './select';
+import { ROWS_A_BLOCK, lastBlockedRowid, type FamilyTable } from '../../store/searchIndex';
+import type { Reader } from '../../store/store';
+import { matches, where, type Condition } from '../select';
 
 /**
  * A query for `column` of each row that holds every typed word, deleted rows included. Null when

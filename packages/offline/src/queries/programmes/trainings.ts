@@ -1,5 +1,13 @@
-import type { Reader } from '../store/store';
-import { allOf, COMMUNITY_NAME, matches, selectRows, where, type Page, type Shown } from './select';
+import type { Reader } from '../../store/store';
+import {
+  allOf,
+  COMMUNITY_NAME,
+  matches,
+  selectRows,
+  where,
+  type Page,
+  type Shown,
+} from '../select';
 
 interface TrainingFacts {
   community: string;

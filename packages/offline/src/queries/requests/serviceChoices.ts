@@ -1,5 +1,5 @@
-import type { Reader } from '../store/store';
-import { familyMatches } from './familySearch';
+import type { Reader } from '../../store/store';
+import { familyMatches } from '../families/familySearch';
 import { listRequests } from './requests';
 import {
   allOf,
@@ -10,7 +10,7 @@ import {
   selectRows,
   where,
   type Page,
-} from './select';
+} from '../select';
 
 /** Found by its own details or by a member's. */
 export async function beneficiaryOptions(sql: Reader, page: Page, search: string) {

@@ -1,6 +1,6 @@
-import type { Reader } from '../store/store';
+import type { Reader } from '../../store/store';
 import { readReaches } from './reach';
-import { matches, selectRows, type Page } from './select';
+import { matches, selectRows, type Page } from '../select';
 
 const orderBy = `r.status = 'closed', r.search, r.id`;
 

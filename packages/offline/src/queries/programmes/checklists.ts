@@ -1,5 +1,5 @@
-import type { Reader } from '../store/store';
-import { matches, selectRows, where, type Page } from './select';
+import type { Reader } from '../../store/store';
+import { matches, selectRows, where, type Page } from '../select';
 
 /** The tables that tick members, each with its link to the group or session. */
 export const CHECKLIST_OWNER = { group_members: 'group_id', attendance: 'session_id' } as const;

@@ -1,5 +1,5 @@
-import type { Reader } from '../store/store';
-import { BY_NAME, selectRows, where, type Page } from './select';
+import type { Reader } from '../../store/store';
+import { BY_NAME, selectRows, where, type Page } from '../select';
 
 export function listGroups(sql: Reader, page: Page, communityId: string) {
   return selectRows<'groups', { size: number }>(sql, 'groups', {

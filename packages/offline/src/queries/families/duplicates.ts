@@ -11,9 +11,9 @@ import {
   type Mergeable,
   type Person,
 } from '@ngo/domain';
-import { IN_LIST } from '../store/rows';
-import type { Reader } from '../store/store';
-import { where, within, type Condition, type Page } from './select';
+import { IN_LIST } from '../../store/rows';
+import type { Reader } from '../../store/store';
+import { where, within, type Condition, type Page } from '../select';
 
 type Registered = Person & { created_at: string };
 

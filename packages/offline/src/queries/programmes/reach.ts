@@ -1,6 +1,6 @@
 import { addToList, foldText } from '@ngo/domain';
-import type { Reader } from '../store/store';
-import { allOf, where } from './select';
+import type { Reader } from '../../store/store';
+import { allOf, where } from '../select';
 
 export interface Reach {
   services: number;

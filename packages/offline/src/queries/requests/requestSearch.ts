@@ -1,5 +1,5 @@
-import { FRESH_REQUEST_TEXTS, STALE_REQUESTS } from '../store/searchIndex';
-import { allOf, anyOf, matches, searchTerms, where, within } from './select';
+import { FRESH_REQUEST_TEXTS, STALE_REQUESTS } from '../../store/searchIndex';
+import { allOf, anyOf, matches, searchTerms, where, within } from '../select';
 
 const holds = (word: string) =>
   anyOf(
