@@ -1,5 +1,4 @@
 import { ENTITIES, LINKS, type HistoryReply, type Table } from '@ngo/domain';
-import * as z from 'zod';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/apiError';
 import type { Caller } from '../http/caller';
