@@ -19,4 +19,3 @@ export async function openSyncStatus(phone) {
   await phone.tab('Home');
   await phone.row(/\d pending/).click();
 }
-
