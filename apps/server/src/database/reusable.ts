@@ -1,3 +1,4 @@
+import type { Cell } from '@ngo/domain';
 import type { Compilable, CompiledQuery } from 'kysely';
 import type { Database } from './schema';
 
@@ -13,8 +14,9 @@ class Slot {
  * A query whose SQL is built once, since building it costs more than running it. `build` gets
  * stand-ins, so it may only pass its arguments on as values, and see whether one was given.
  */
-export function reusable<Args extends (string | number | string[] | undefined)[], Row>(
+export function reusable<Args extends (Cell | Cell[] | undefined)[], Row>(
   build: (db: Database, ...args: Args) => Compilable<Row>,
+  mostValues = MOST_VALUES,
 ) {
   const compiled = new Map<string, CompiledQuery<Row>>();
   const compile = (db: Database, args: Args) => {
@@ -28,14 +30,14 @@ export function reusable<Args extends (string | number | string[] | undefined)[]
 
   return async (db: Database, ...args: Args): Promise<Row[]> => {
     let shape = db.getExecutor().adapter.constructor.name;
-    const values: (string | number)[] = [];
+    const values: Cell[] = [];
     for (const arg of args) {
       shape += ` ${Array.isArray(arg) ? arg.length : typeof arg}`;
       if (Array.isArray(arg)) for (const value of arg) values.push(value);
       else if (arg !== undefined) values.push(arg);
     }
     const query = compiled.get(shape) ?? compile(db, args);
-    if (values.length <= MOST_VALUES) compiled.set(shape, query);
+    if (values.length <= mostValues) compiled.set(shape, query);
     const parameters = query.parameters.map((it) => (it instanceof Slot ? values[it.place] : it));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };

@@ -14,6 +14,7 @@ export function sqliteDialect(file: string) {
   // In a longer log a busy page is written many times, and copied to the database once.
   database.pragma('wal_autocheckpoint = 8000');
   database.pragma('cache_size = -65536');
+  database.pragma('temp_store = MEMORY');
 
   const statements = new LruMap<Sqlite.Statement<unknown[]>>(CACHED_STATEMENTS);
   function prepare(text: string) {

@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE, PROTOCOL, PROTOCOL_HEADER } from '@ngo/domain';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
@@ -47,7 +46,7 @@ export async function buildApp(context: AuthContext, options: HttpOptions) {
     throw new ApiError(404, 'not_found', 'There is nothing at this address.');
   });
 
-  await app.register(helmet, securityHeaders(!!(tls ?? trustProxy)));
+  app.addHook('onRequest', securityHeaders(!!(tls ?? trustProxy)));
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 4 },

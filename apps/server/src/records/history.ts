@@ -1,5 +1,36 @@
-import { MERGEABLE, type Table, type Value } from '@ngo/domain';
-import type { Database } from '../database/schema';
+import { MERGEABLE, perTable, type Table, type Value, type Values } from '@ngo/domain';
+import { bulkInsert } from '../database/bulkInsert';
+import type { Database, HistoryEntry } from '../database/schema';
+
+const TRACKED = perTable(({ fields }) => [
+  ...Object.keys(fields),
+  'status',
+  'merged_into',
+  'deleted',
+]);
+
+export function describeChanges(table: Table, before: Values | undefined, after: Values): string {
+  const changes: Record<string, unknown[]> = {};
+  for (const field of TRACKED[table]) {
+    if (before ? before[field] !== after[field] : after[field]) {
+      changes[field] = [before?.[field] ?? null, after[field]];
+    }
+  }
+  return JSON.stringify(changes);
+}
+
+export const insertHistory = bulkInsert<keyof HistoryEntry>('history', [
+  'org_id',
+  'seq',
+  'change_seq',
+  'audience',
+  'left_community',
+  'table_name',
+  'row_id',
+  'user_id',
+  'at',
+  'changes',
+]);
 
 /** A row's history, newest first. */
 export async function readHistory(db: Database, orgId: string, table: Table, id: string) {

@@ -4,29 +4,25 @@ import {
   applyPatch,
   communityOf,
   fromStored,
+  perTable,
   toStored,
   type AnyRow,
   type RecordSource,
   type Row,
   type Stamp,
   type Table,
-  type Values,
   type Write,
 } from '@ngo/domain';
+import { bulkInsert } from '../database/bulkInsert';
 import { perStatement } from '../database/perStatement';
 import type { Database, HistoryEntry, StoredRow } from '../database/schema';
+import { describeChanges, insertHistory } from './history';
+
+const storeRows = perTable((_, table) =>
+  bulkInsert(table, ['org_id', 'seq', ...COLUMNS[table]], ['org_id', 'id']),
+);
 
 const keyOf = (table: Table, id: string) => `${table}/${id}`;
-
-function describeChanges(table: Table, before: Values | undefined, after: Values): string {
-  const fields = [...Object.keys(ENTITIES[table].fields), 'status', 'merged_into', 'deleted'];
-  const changed = fields.filter((field) =>
-    before ? before[field] !== after[field] : after[field],
-  );
-  return JSON.stringify(
-    Object.fromEntries(changed.map((field) => [field, [before?.[field] ?? null, after[field]]])),
-  );
-}
 
 /**
  * One organization's rows inside one transaction. Every write to a synced table goes through it,
@@ -37,7 +33,7 @@ export class Ledger implements RecordSource {
   readonly audiences = new Set<string>();
   private readonly known = new Map<string, AnyRow | undefined>();
   private readonly unwritten = new Map<Table, Map<string, StoredRow>>();
-  private history: HistoryEntry[] = [];
+  private readonly history: HistoryEntry[] = [];
 
   constructor(
     readonly db: Database,
@@ -99,10 +95,7 @@ export class Ledger implements RecordSource {
   /** Puts all writes so far into the database, for queries that go round the ledger. */
   async flush() {
     for (const table of [...this.unwritten.keys()]) await this.flushTable(table);
-    for (const chunk of perStatement(this.history)) {
-      await this.db.insertInto('history').values(chunk).execute();
-    }
-    this.history = [];
+    await insertHistory(this.db, this.history.splice(0));
   }
 
   private select(table: Table) {
@@ -125,19 +118,6 @@ export class Ledger implements RecordSource {
   private async flushTable(table: Table) {
     const rows = [...(this.unwritten.get(table)?.values() ?? [])];
     this.unwritten.delete(table);
-    const columns = ['seq', ...COLUMNS[table].filter((column) => column !== 'id')];
-    for (const chunk of perStatement(rows)) {
-      await this.db
-        .insertInto(table)
-        .values(chunk)
-        .onConflict((conflict) =>
-          conflict
-            .columns(['org_id', 'id'])
-            .doUpdateSet((set) =>
-              Object.fromEntries(columns.map((name) => [name, set.ref(`excluded.${name}`)])),
-            ),
-        )
-        .execute();
-    }
+    await storeRows[table](this.db, rows);
   }
 }

@@ -58,8 +58,8 @@ const FEW_ROWS = LIMITS.pageNoteBytes / (4 * LIMITS.noteCharacters);
 /** A page of many long notes would be more than a phone, or a string, can hold. */
 async function findFittingStretch(db: Database, round: Round, limit: number): Promise<Stretch> {
   const stretch = await findStretch(db, round, limit);
-  const { from, to, communities, tables } = stretch;
-  if (Math.min(limit, to - from) <= FEW_ROWS) return stretch;
+  const { from, to, writes, communities, tables } = stretch;
+  if (writes <= FEW_ROWS) return stretch;
   let bytes = 0;
   for (const measure of tables.flatMap((table) => measureNotes[table])) {
     bytes += (await measure(db, round.orgId, from, to, communities))[0]?.bytes ?? 0;

@@ -1,4 +1,4 @@
-import { perStatement } from '../database/perStatement';
+import { bulkInsert } from '../database/bulkInsert';
 import { reusable } from '../database/reusable';
 import type { Database, Schema } from '../database/schema';
 import type { Verdict } from './applyOperation';
@@ -10,6 +10,8 @@ const selectResults = reusable((db, userId: string, opIds: string[]) =>
     .where('user_id', '=', userId)
     .where('op_id', 'in', opIds),
 );
+
+const insertResults = bulkInsert('results', ['user_id', 'op_id', 'result']);
 
 /** The verdicts on operations, inside the transaction that applies them. A repeat replays them. */
 export class Results {
@@ -35,8 +37,6 @@ export class Results {
   }
 
   async flush() {
-    for (const rows of perStatement(this.unwritten.splice(0))) {
-      await this.db.insertInto('results').values(rows).execute();
-    }
+    await insertResults(this.db, this.unwritten.splice(0));
   }
 }

@@ -7,6 +7,8 @@ import type { Round } from './round';
 export interface Stretch {
   from: number;
   to: number;
+  /** How many of its writes are for this device. */
+  writes: number;
   /** Absent for an administrator, who gets them all. */
   communities?: string[];
   tables: readonly Table[];
@@ -68,15 +70,16 @@ async function scanHistory(
   orgId: string,
   { from, end, limit }: { from: number; end: number; limit: number },
   audiences?: string[],
-): Promise<Pick<Stretch, 'to' | 'tables'>> {
+): Promise<Pick<Stretch, 'to' | 'writes' | 'tables'>> {
   // The counter has no gaps, so an administrator's stretch is as long as its number of writes.
   if (!audiences && end - from > FEW_WRITES) {
-    return { to: Math.min(end, from + limit), tables: TABLES };
+    const writes = Math.min(end - from, limit);
+    return { to: from + writes, writes, tables: TABLES };
   }
   const perTable = await countWrites(db, orgId, from, end, limit, audiences);
-  const isFull = perTable.reduce((sum, { count }) => sum + count, 0) === limit;
-  const to = isFull ? Math.max(...perTable.map(({ last }) => last)) : end;
-  return { to, tables: perTable.map((entry) => entry.table_name) };
+  const writes = perTable.reduce((sum, { count }) => sum + count, 0);
+  const to = writes === limit ? Math.max(...perTable.map(({ last }) => last)) : end;
+  return { to, writes, tables: perTable.map((entry) => entry.table_name) };
 }
 
 /** Finds the next stretch with at most `limit` writes for this device. */
@@ -88,9 +91,14 @@ export async function findStretch(db: Database, round: Round, limit: number): Pr
   const communities =
     role === 'admin' ? undefined : [...round.fresh, ...(backfills ? [] : round.settled)];
   const audiences = communities && [...communities, ...(backfills ? [] : ['organization'])];
-  if (from >= end || audiences?.length === 0) return { from, to: end, tables: [] };
+  if (from >= end || audiences?.length === 0) return { from, to: end, writes: 0, tables: [] };
 
-  const { to, tables } = await scanHistory(db, round.orgId, { from, end, limit }, audiences);
+  const { to, writes, tables } = await scanHistory(
+    db,
+    round.orgId,
+    { from, end, limit },
+    audiences,
+  );
   const departed = backfills ? undefined : await readDepartures(db, round, from, to);
-  return { from, to, communities, tables, departed };
+  return { from, to, writes, communities, tables, departed };
 }
