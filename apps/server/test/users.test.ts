@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { decodeJwt } from 'jose';
 import { expect, test } from 'vitest';
 import { issueCode } from '../src/auth/codes';
@@ -139,4 +140,28 @@ test('a deactivated user’s changes are held, once, and not applied', async () 
     { user_id: worker.id, cause: 'deactivated', operation },
   ]);
   expect((await admin.pull()).households).toEqual([]);
+});
+
+test.each([
+  ['deactivated', ['POST', '/deactivate', {}], { error: 'deactivated' }],
+  ['demoted', ['PATCH', '', { role: 'field' }], { results: [{ reason: 'out_of_scope' }] }],
+])('a push is refused when its author is %s during the upload', async (_, change, refused) => {
+  const { app, admin } = await startOrganization();
+  const author = await admin.addUser('second@example.org', [], 'admin');
+  let uploading;
+  const isUploading = new Promise((resolve) => (uploading = resolve));
+  const payload = new Readable({ read: uploading });
+  const headers = {
+    authorization: `Bearer ${author.tokens.access_token}`,
+    'content-type': 'application/json',
+  };
+  const reply = app.inject({ method: 'POST', url: '/sync/push', headers, payload }).end();
+  await isUploading;
+
+  const [method, action, body] = change;
+  await admin.ok(method, `/users/${author.id}${action}`, body);
+  payload.push(JSON.stringify({ ops: [upsert('donors', { name: 'River Fund' })] }));
+  payload.push(null);
+  expect((await reply).json()).toMatchObject(refused);
+  expect((await admin.pull()).donors).toEqual([]);
 });

@@ -19,7 +19,6 @@ export const ADMIN_ONLY = { config: { access: 'admin' } } as const;
 const rateLimit = { max: 600, timeWindow: '1 minute' };
 export const PUBLIC = { config: { access: 'public', rateLimit } } as const;
 
-/** Runs before the body is read. */
 export const checkAccess = (context: AuthContext) => async (request: FastifyRequest) => {
   const { access } = request.routeOptions.config;
   if (access === 'public') return;

@@ -21,7 +21,12 @@ async function checkProtocol({ headers }: FastifyRequest, reply: FastifyReply) {
 export const api = (context: AuthContext) => async (app: FastifyInstance) => {
   app.decorateRequest('caller');
   app.addHook('onRequest', checkProtocol);
-  app.addHook('onRequest', checkAccess(context));
+  const check = checkAccess(context);
+  app.addHook('onRequest', check);
+  // A body can take minutes to arrive, in which its sender may have lost their rights.
+  app.addHook('preHandler', async (request) => {
+    if (request.method !== 'GET') await check(request);
+  });
   app.get('/health', { config: { access: 'public' }, logLevel: 'warn' }, () => ({ status: 'ok' }));
   for (const register of ROUTES) register(app, context);
 };
