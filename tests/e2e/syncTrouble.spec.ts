@@ -84,8 +84,9 @@ test('a failing change shows its tries, and returns after the server is restored
     if (url.includes('since=0.')) await released;
     await route.continue({ url: url.replace(/limit=\d+/, 'limit=3') });
   });
+  await phone.setOffline(true);
   await copyDatabase(backup, liveFile(server));
-  await phone.tap('Sync now');
+  await phone.setOffline(false);
   await phone.see(/^The server was restored from a backup/);
   await phone.see(/^Downloading records: \d+%$/);
   release();

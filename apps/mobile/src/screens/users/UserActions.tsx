@@ -38,7 +38,7 @@ export function UserActions({ user }: { user: Row<'users'> }) {
   const isDeactivated = user.status === 'deactivated';
   return (
     <>
-      {code !== undefined && <CodeCard code={code} email={user.email} />}
+      {code !== undefined && !isDeactivated && <CodeCard code={code} email={user.email} />}
       <MenuGroup>
         {user.role === 'field' && (
           <MenuRow
