@@ -21,4 +21,8 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${sourcePackages.join('|')})`],
 });
 
-module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 60_000 };
+module.exports = {
+  projects: ['android', 'ios'].map(project),
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};
