@@ -23,11 +23,12 @@ export interface RequestFilter {
   search?: string;
 }
 
-export function conditionOf(filter: RequestFilter) {
+export function conditionOf(filter: RequestFilter, purpose: 'list' | 'count') {
   const { status, ownedBy, overdueOn, age } = filter;
   const equals = (column: string, value?: string) => value && where(`r.${column} = ?`, value);
-  // Only the first spelling uses the queue's index, which one beneficiary's list must not walk.
-  const isQueue = !filter.householdId && !filter.memberId;
+  // Only the first spelling uses the queue's index, which is of no use to a count or to one
+  // beneficiary's list.
+  const isQueue = purpose === 'list' && !filter.householdId && !filter.memberId;
   const isActive = where(isQueue ? '(r.closed_at is not null) = 0' : 'r.closed_at is null');
   const aged = (test: string, now: number, days: number) =>
     where(

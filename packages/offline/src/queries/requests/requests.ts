@@ -32,10 +32,10 @@ function assignedTo(community: string) {
 
 /** Open before closed, then urgent and oldest first. */
 export function listRequests(sql: Reader, page: Page, filter: RequestFilter) {
-  const openFirst = filter.status ? '' : 'r.closed_at is not null,';
+  const openFirst = filter.status || filter.overdueOn ? '' : 'r.closed_at is not null,';
   return selectRows<'service_requests', Names>(sql, 'service_requests', {
     extra: NAMES,
-    where: conditionOf(filter),
+    where: conditionOf(filter, 'list'),
     orderBy: `${openFirst} r.priority <> 'urgent', r.created_at, r.id`,
     page,
   });
@@ -47,7 +47,7 @@ export function firstRequests(sql: Reader, limit: number, filter: RequestFilter)
 
 /** How many requests of each status pass the other filters. */
 export async function countRequests(sql: Reader, filter: RequestFilter) {
-  const { sql: condition, params } = conditionOf({ ...filter, status: undefined });
+  const { sql: condition, params } = conditionOf({ ...filter, status: undefined }, 'count');
   const rows = await sql.all<{ status: RequestStatus; count: number }>(
     `select r.status, count(*) as count from service_requests r
     where r.deleted = 0 and ${condition} group by r.status`,

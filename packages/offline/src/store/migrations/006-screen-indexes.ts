@@ -24,6 +24,12 @@ export const screenIndexes = [
     'service_records',
     'initiative_id, community_id, date, household_id, member_id',
   ),
+  // No filter names `created_by` alone, so lists keep to the indexes that give their order.
+  live(
+    'service_requests_counted',
+    'service_requests',
+    'status, created_by, assignee_id, community_id, priority, due_date, closed_at, deleted',
+  ),
   'create index attendance_by_session_id on attendance (session_id, deleted, member_id, guest_name)',
   ...[
     ['service_records', 'request_id'],
