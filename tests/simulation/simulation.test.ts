@@ -15,7 +15,7 @@ afterAll(async () => {
   await database.drop();
 });
 
-test.each([1, 2, 3, 4, 5, 6, 7, 100118])('seed %i breaks no promise', async (seed) => {
+test.each([1, 2, 3, 4, 5, 6, 7, 100118, 3101690])('seed %i breaks no promise', async (seed) => {
   const { broken, saves } = await simulate(office, seed);
   expect(broken).toEqual([]);
   expect(saves).toBeGreaterThan(5);

@@ -109,3 +109,30 @@ test('a tick keeps no name of a member who has left the scope, and is named agai
   await worker.sync();
   expect(titles).toEqual(['Chandra']);
 });
+
+test('the journal quotes neither a colleague’s side of a conflict nor a household’s trail', async () => {
+  const { world, admin, worker, north, home } = await startWorld();
+  const next = await admin.create('households', { community_id: north, head_name: 'Bina Rao' });
+  const first = await admin.create('members', { household_id: home, name: 'Chandra' });
+  const second = await admin.create('members', { household_id: home, name: 'Deepa' });
+  await admin.sync();
+  await admin.edit('members', first, { household_id: next });
+  await syncAll(admin, worker);
+  const restore = await world.backUp();
+  await admin.edit('households', next, { notes: 'Owes rent' });
+  await worker.edit('households', next, { address: 'By the well' });
+  await worker.edit('members', second, { household_id: next });
+  await syncAll(admin, worker);
+  const [file] = worker.files.values();
+  const journal = file.prepare('select record from journal').pluck().all();
+  expect(journal).toHaveLength(2);
+  expect(journal.join()).not.toMatch(/Chandra|Owes rent/);
+
+  await restore();
+  await syncAll(worker, admin);
+  expect(await admin.find('households', next)).toMatchObject({
+    address: 'By the well',
+    notes: 'Owes rent',
+  });
+  expect((await admin.find('households', home)).trail).toMatch(/Chandra.*Deepa/);
+});

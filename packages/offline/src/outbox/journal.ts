@@ -15,13 +15,25 @@ export interface JournalRecord {
   overlays: [RowKey, Overlay][];
 }
 
+/**
+ * Without what the change only quotes: a borrowed name, the server's side of a conflict, a trail.
+ * Those may be of records that leave the scope while this row stays, and a resend needs none.
+ */
+function ownPart({ entry, overlays }: JournalRecord): JournalRecord {
+  return {
+    entry: { ...entry, title: hasOwnName(entry.table) ? entry.title : '', rejection: null },
+    overlays: overlays.map(([key, overlay]) => {
+      const { trail: _, ...patch } = overlay.patch;
+      return [key, { ...overlay, patch }];
+    }),
+  };
+}
+
 export async function addToJournal(sql: Sql, records: JournalRecord[], mark: string, now: number) {
   await sql.run('delete from journal where acknowledged_at < ?', [now - KEPT_FOR]);
-  const rows = records.map(({ entry, overlays }) => {
-    const { position, table, row_id } = entry;
-    // A borrowed name may be that of someone who later leaves the scope while this row stays.
-    const title = hasOwnName(table) ? entry.title : '';
-    const record = JSON.stringify({ entry: { ...entry, title }, overlays });
+  const rows = records.map((whole) => {
+    const { position, table, row_id } = whole.entry;
+    const record = JSON.stringify(ownPart(whole));
     return { position, table, row_id, mark, acknowledged_at: now, record };
   });
   await putObjects(sql, 'journal', rows);
