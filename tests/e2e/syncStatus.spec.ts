@@ -145,6 +145,36 @@ test('on a shared device, unsent changes wait for their author', async ({ admin,
     .toContainEqual(expect.objectContaining({ head_name: 'Lata Das', created_by: ravi.id }));
 });
 
+test('a browser that keeps five users’ changes turns a sixth away, and still sends them', async ({
+  admin,
+  openDevice,
+}) => {
+  const north = await admin.create('communities', { name: 'North Ward' });
+  const phone = await openDevice();
+  const workers = [];
+  for (const name of ['Anu', 'Bir', 'Chet', 'Dil', 'Ekta']) {
+    workers.push(await admin.addUser(name, [north]));
+    await phone.signIn(workers.at(-1));
+    await phone.tab('Home');
+    await phone.see(/^Last sync /);
+    await saveOffline(phone, `household-form?communityId=${north}`, { 'Head of household': name });
+    await signOut(phone, 'Sign out anyway');
+    await phone.see('Welcome');
+    await phone.setOffline(false);
+  }
+  await phone.signIn(admin);
+  await phone.see(/^This device keeps the work of Anu, Bir, Chet, Dil, Ekta/);
+
+  await phone.signIn(workers[0]);
+  await expect.poll(() => admin.rows('households')).toMatchObject([{ head_name: 'Anu' }]);
+  await phone.tab('Home');
+  await phone.see('0 pending');
+  await signOut(phone, 'Sign out');
+  await phone.signIn(admin);
+  await phone.tab('Home');
+  await expect(phone.field('Households: 1')).toBeVisible();
+});
+
 test('a wrong clock gets a notice', async ({ admin, openDevice }) => {
   const phone = await openDevice(admin);
   await openSyncStatus(phone);

@@ -9,6 +9,8 @@ export interface Sql {
 }
 
 export interface Databases {
+  /** How many can exist at once, where there is a limit. */
+  most?: number;
   open(name: string): Promise<Sql>;
   remove(name: string): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { scopeReply, tokensReply, type Scope, type Tokens } from '@ngo/domain';
 import * as z from 'zod';
 import { Api } from '../api/api';
+import { CallError } from '../api/callError';
 import { readServerAddress } from '../api/serverAddress';
 import { SignedInApi } from '../api/signedInApi';
 import { Observable } from '../observable';
@@ -23,6 +24,14 @@ export type ClientState =
   | { phase: 'signed_in'; account: Account; workspace: Workspace };
 
 const loginReply = tokensReply.extend({ server_time: z.iso.datetime() });
+
+function noRoomBesides(others: Account[]) {
+  const names = others.map(({ name }) => name).join(', ');
+  return new CallError(
+    'no_room',
+    `This device keeps the work of ${names}, and has no room for another user. One of them must sign in, sync and sign out first.`,
+  );
+}
 
 /** A device: who is signed in, and the databases that its users have left on it. */
 export class Client {
@@ -63,7 +72,9 @@ export class Client {
       orgId: organization.id,
       name: user.name,
     };
-    await this.vault.set('accounts', [...(await this.vault.accountsBesides(account)), account]);
+    const others = await this.vault.accountsBesides(account);
+    if (others.length >= (this.ports.databases.most ?? Infinity)) throw noRoomBesides(others);
+    await this.vault.set('accounts', [...others, account]);
     await this.vault.set('lastServer', api.server);
     await this.enter(account, tokens, { scope, clock });
   }
