@@ -1,10 +1,10 @@
-import { COLUMNS, unpackTables } from '@ngo/domain';
+import { COLUMNS, listCells, unpackTables } from '@ngo/domain';
 
 /** The rows of a page as `[table, row]`, with null for a column that was withheld. */
 export const pulledRows = (page) =>
   Object.entries(unpackTables(page)).flatMap(([table, columns]) =>
-    columns.id.map((_, at) => [
+    listCells(columns.id).map((_, at) => [
       table,
-      Object.fromEntries(COLUMNS[table].map((name) => [name, columns[name]?.[at] ?? null])),
+      Object.fromEntries(COLUMNS[table].map((name) => [name, columns[name]?.at(at) ?? null])),
     ]),
   );

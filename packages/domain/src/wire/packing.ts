@@ -7,13 +7,22 @@ export type Cell = string | number | null;
 export type Columns = Record<string, Cell[]>;
 export type Tables<Column = Cell[]> = Partial<Record<Table, Record<string, Column>>>;
 
+/** A column that makes each cell when asked. An array is one too. */
+export interface Cells {
+  length: number;
+  at(row: number): Cell | undefined;
+}
+
+export const listCells = (cells: Cells) =>
+  Array.from({ length: cells.length }, (_, row) => cells.at(row));
+
 /** Each number is the distance from the one above it. */
 type Steps = (number | null)[];
 
 export type PackedColumn =
   | Cell[]
-  /** A few values that repeat, as choices and authors do. */
-  | { values: Cell[]; picks: number[] }
+  /** A few values that repeat, as choices and authors do, with a character for each row. */
+  | { values: Cell[]; picks: string }
   /** Ids, as their places in `ids`. */
   | { places: Steps }
   /** Times, as milliseconds. */
@@ -26,7 +35,8 @@ export interface Packed {
 }
 
 const FEW_VALUES = 400;
-const ID_LENGTH = 36;
+const FIRST_PICK = '0'.charCodeAt(0);
+const ID_DIGITS = 32;
 
 const placeIn = <T>(places: Map<T, number>, value: T) =>
   places.get(value) ?? places.set(value, places.size).size - 1;
@@ -34,9 +44,9 @@ const placeIn = <T>(places: Map<T, number>, value: T) =>
 function toPicks(cells: Cell[]) {
   const most = Math.min(FEW_VALUES, cells.length / 4);
   const values = new Map<Cell, number>();
-  const picks: number[] = [];
+  let picks = '';
   for (const cell of cells) {
-    picks.push(placeIn(values, cell));
+    picks += String.fromCharCode(FIRST_PICK + placeIn(values, cell));
     if (values.size > most) return undefined;
   }
   return { values: [...values.keys()], picks };
@@ -52,14 +62,16 @@ function toSteps(cells: Cell[], toNumber: (text: string) => number): Steps {
   });
 }
 
-function fromSteps(steps: Steps, toText: (number: number) => string): Cell[] {
-  let sum = 0;
-  let above: string | undefined;
-  return steps.map((step) => {
-    if (step === null) return null;
-    if (step !== 0 || above === undefined) above = toText((sum += step));
-    return above;
-  });
+/** Quick when rows are asked for in their order. */
+function fromSteps(steps: Steps, toText: (number: number) => string): Cells {
+  let [summed, sum, lastSum, lastText] = [0, 0, NaN, ''];
+  const at = (row: number) => {
+    if (steps[row] === null) return null;
+    while (summed <= row) sum += steps[summed++] ?? 0;
+    while (summed > row + 1) sum -= steps[--summed] ?? 0;
+    return sum === lastSum ? lastText : (lastText = toText((lastSum = sum)));
+  };
+  return { length: steps.length, at };
 }
 
 const holdsIds = (table: Table, name: string) =>
@@ -89,13 +101,19 @@ export function packTables(rows: Tables): Packed {
   return { ids: [...ids.keys()].join('').replaceAll('-', ''), tables };
 }
 
-export function unpackTables(packed: Packed): Tables {
-  const ids = packed.ids.replace(/(.{8})(.{4})(.{4})(.{4})(.{12})/g, '$1-$2-$3-$4-$5');
-  const idAt = (place: number) => ids.slice(place * ID_LENGTH, (place + 1) * ID_LENGTH);
-  return mapColumns(packed.tables, (column) => {
+function idAt(ids: string, place: number) {
+  const part = (from: number, to: number) =>
+    ids.slice(place * ID_DIGITS + from, place * ID_DIGITS + to);
+  return [part(0, 8), part(8, 12), part(12, 16), part(16, 20), part(20, 32)].join('-');
+}
+
+/** Unpacked whole, a page would take several times the memory. */
+export function unpackTables({ ids, tables }: Packed): Tables<Cells> {
+  return mapColumns(tables, (column): Cells => {
     if (Array.isArray(column)) return column;
-    if ('picks' in column) return column.picks.map((pick) => column.values[pick] ?? null);
-    if ('places' in column) return fromSteps(column.places, idAt);
-    return fromSteps(column.moments, toTimestamp);
+    if ('places' in column) return fromSteps(column.places, (place) => idAt(ids, place));
+    if ('moments' in column) return fromSteps(column.moments, toTimestamp);
+    const { values, picks } = column;
+    return { length: picks.length, at: (row) => values[picks.charCodeAt(row) - FIRST_PICK] };
   });
 }

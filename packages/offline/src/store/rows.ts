@@ -4,7 +4,7 @@ import {
   toStored,
   type AnyRow,
   type Cell,
-  type Columns,
+  type Cells,
   type RecordSource,
   type Row,
   type Table,
@@ -13,14 +13,19 @@ import type { Sql } from '../ports';
 import { searchColumn } from './searchText';
 import type { Reader } from './store';
 
-const ROWS_A_STATEMENT = 200;
+const ROWS_A_STATEMENT = 100;
 
 /** SQL for "is one of", with the list given as one JSON parameter. */
 export const IN_LIST = 'in (select value from json_each(?))';
 
+function isFilled(cells: Cells) {
+  for (let row = 0; row < cells.length; row++) if (cells.at(row) !== null) return true;
+  return false;
+}
+
 /** Inserts or replaces many rows in few calls, because on a phone the calls are the cost. */
-async function putColumns(sql: Sql, table: string, columns: Columns) {
-  const filled = Object.entries(columns).filter(([, cells]) => cells.some((cell) => cell !== null));
+async function putColumns(sql: Sql, table: string, columns: Record<string, Cells>) {
+  const filled = Object.entries(columns).filter(([, cells]) => isFilled(cells));
   const names = filled.map(([name]) => name);
   const cells = filled.map(([, column]) => column);
   const count = cells[0]?.length ?? 0;
@@ -32,7 +37,7 @@ async function putColumns(sql: Sql, table: string, columns: Columns) {
     const start = Math.min(done, count - size);
     const params = new Array<Cell>(size * cells.length);
     for (let row = start, at = 0; row < start + size; row++) {
-      for (const column of cells) params[at++] = column[row] ?? null;
+      for (const column of cells) params[at++] = column.at(row) ?? null;
     }
     await sql.run(statement, params);
   }
@@ -49,7 +54,7 @@ export const putObjects = (sql: Sql, table: string, rows: Record<string, Cell>[]
   );
 
 /** Stores synced rows. Columns that a newer server added are left out. */
-export function putSynced(sql: Sql, table: Table, columns: Columns) {
+export function putSynced(sql: Sql, table: Table, columns: Record<string, Cells>) {
   const known = Object.fromEntries(COLUMNS[table].map((name) => [name, columns[name] ?? []]));
   const search = searchColumn(table, known);
   return putColumns(sql, table, search ? { ...known, search } : known);

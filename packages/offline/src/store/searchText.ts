@@ -1,4 +1,4 @@
-import { foldText, type Cell, type Columns, type Table } from '@ngo/domain';
+import { foldText, type Cells, type Table } from '@ngo/domain';
 
 /** What goes into each table's `search` column. The name leads, so the column also sorts by it. */
 const SEARCHED: Partial<Record<Table, string[]>> = {
@@ -17,16 +17,17 @@ const SEARCHED: Partial<Record<Table, string[]>> = {
 /** Numbers are found whatever spaces and dashes they were written with. */
 export const withoutSeparators = (text: string) => text.replace(/[\s().\-/+]/g, '');
 
-export function searchColumn(table: Table, columns: Columns): Cell[] | undefined {
+export function searchColumn(table: Table, columns: Record<string, Cells>): Cells | undefined {
   const fields = SEARCHED[table];
   if (!fields) return undefined;
-  return columns.id?.map((_, index) => {
+  const at = (row: number) => {
     let text = '';
     for (const field of fields) {
-      const value = columns[field]?.[index] as string | null;
+      const value = columns[field]?.at(row) as string | null;
       if (!value) continue;
       text += `${foldText(field === 'id_number' ? withoutSeparators(value) : value)}\n`;
     }
     return text;
-  });
+  };
+  return { length: columns.id?.length ?? 0, at };
 }

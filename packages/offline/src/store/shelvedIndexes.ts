@@ -1,6 +1,6 @@
 import { TABLES } from '@ngo/domain';
 import type { Sql } from '../ports';
-import { FILLING_CACHE, READING_CACHE } from './pageCache';
+import { FILLING_CACHE, READING_CACHE, SORTING_CACHE } from './pageCache';
 
 // Sorting all rows into an index once is several times quicker than keeping it up row by row.
 
@@ -23,5 +23,7 @@ export async function rebuildIndexes(sql: Sql) {
   const shelved = await sql.all<{ sql: string }>('select sql from shelved_indexes');
   if (shelved.length === 0) return;
   const builds = shelved.map((index) => index.sql);
-  await sql.exec([...builds, 'delete from shelved_indexes', READING_CACHE].join(';'));
+  await sql.exec(
+    [SORTING_CACHE, ...builds, 'delete from shelved_indexes', READING_CACHE].join(';'),
+  );
 }

@@ -2,7 +2,9 @@ import {
   COMMUNITY_COLUMN,
   ENTITIES,
   TABLES,
+  listCells,
   unpackTables,
+  type Cells,
   type PullReply,
   type Scope,
   type Tables,
@@ -30,9 +32,9 @@ async function dropOutOfScope(sql: Sql, { community_ids }: Scope, refill: string
   }
 }
 
-const rowsTouchedBy = (tables: Tables, departed: PullReply['departed']) =>
+const rowsTouchedBy = (tables: Tables<Cells>, departed: PullReply['departed']) =>
   TABLES.flatMap((table) =>
-    [...(tables[table]?.id ?? []), ...(departed?.[table] ?? [])].map((id) =>
+    [...listCells(tables[table]?.id ?? []), ...(departed?.[table] ?? [])].map((id) =>
       rowKey(table, String(id)),
     ),
   );
