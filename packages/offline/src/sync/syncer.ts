@@ -33,7 +33,8 @@ export class Syncer {
     this.link = {
       ...parts,
       pushPace: new Pace(250, 1, LIMITS.pushOperations),
-      pullPace: new Pace(2_500, 50, LIMITS.pageRows),
+      // Larger pages save no time, take more memory, and keep a save waiting for longer.
+      pullPace: new Pace(2_500, 50, 12_500),
       signal: this.stopping.signal,
       report: (activity) => void this.refresh({ activity }),
     };
