@@ -9,13 +9,13 @@ import {
 import { useMemo } from 'react';
 import type { Loadable, Paged } from '@/components';
 import { useDownloaded, useSession } from '@/context/session';
-import { queryKey, useIsInFront } from './queryParts';
+import { useIsInFront, useQueryKey } from './queryParts';
 
 const PAGE_SIZE = 40;
 
 function useLocalOptions(query: unknown, args: unknown[]) {
   return {
-    queryKey: queryKey('local', query, args),
+    queryKey: useQueryKey('local', query, args),
     enabled: useIsInFront(),
     staleTime: Infinity,
     gcTime: 30_000,

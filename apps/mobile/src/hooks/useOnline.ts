@@ -2,7 +2,7 @@ import type { Workspace } from '@ngo/offline';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Loadable } from '@/components';
 import { useSession } from '@/context/session';
-import { queryKey, useIsInFront } from './queryParts';
+import { useIsInFront, useQueryKey } from './queryParts';
 
 export type ServerApi = Workspace['api'];
 
@@ -13,7 +13,7 @@ export function useOnlineQuery<Args extends unknown[], Result>(
 ): Loadable<Result> {
   const { api } = useSession().workspace;
   const { data, error, refetch } = useQuery({
-    queryKey: queryKey('online', query, args),
+    queryKey: useQueryKey('online', query, args),
     queryFn: () => query(api, ...args),
     enabled: useIsInFront(),
     gcTime: 0,
