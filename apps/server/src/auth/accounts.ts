@@ -1,5 +1,4 @@
-import { fromStored, type Row } from '@ngo/domain';
-import { reusable } from '../database/reusable';
+import { fromStored, type Row, type Values } from '@ngo/domain';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/apiError';
 import type { Caller } from '../http/caller';
@@ -9,28 +8,26 @@ export interface Account extends Caller {
   passwordSetAt: number;
 }
 
-const accountBy = (column: 'email' | 'user_id') =>
-  reusable((db, value: string) =>
-    db
-      .selectFrom('accounts')
-      .innerJoin('users', (join) =>
-        join.onRef('users.org_id', '=', 'accounts.org_id').onRef('users.id', '=', 'user_id'),
-      )
-      .selectAll('users')
-      .select(['accounts.password_hash', 'accounts.password_set_at'])
-      .where(`accounts.${column}`, '=', value),
-  );
-const selectAccount = { email: accountBy('email'), user_id: accountBy('user_id') };
+export const selectAccounts = (db: Database) =>
+  db
+    .selectFrom('accounts')
+    .innerJoin('users', (join) =>
+      join.onRef('users.org_id', '=', 'accounts.org_id').onRef('users.id', '=', 'user_id'),
+    )
+    .selectAll('users')
+    .select(['accounts.password_hash', 'accounts.password_set_at']);
 
-export async function findAccount(db: Database, by: keyof typeof selectAccount, value: string) {
-  const [row] = await selectAccount[by](db, value);
-  if (!row) return undefined;
-  return {
+export const toAccount = (row: Values) =>
+  ({
     orgId: row.org_id,
     user: fromStored('users', row),
     passwordHash: row.password_hash,
     passwordSetAt: row.password_set_at,
-  } as Account;
+  }) as Account;
+
+export async function findAccount(db: Database, by: 'email' | 'user_id', value: string) {
+  const row = await selectAccounts(db).where(`accounts.${by}`, '=', value).executeTakeFirst();
+  return row && toAccount(row);
 }
 
 export function requireActive({ status }: Row<'users'>) {

@@ -1,10 +1,13 @@
 import { reusable } from '../database/reusable';
-import { findAccount, requireActive, storePushToken } from './accounts';
+import { requireActive, selectAccounts, storePushToken, toAccount } from './accounts';
 import type { AuthContext } from './authContext';
 import { issueTokens, readToken, unauthorized, type SignIn, type TokenKind } from './tokens';
 
-const selectSignIn = reusable((db, id: string) =>
-  db.selectFrom('sign_ins').select(['generation', 'revoked']).where('id', '=', id),
+const selectSignedIn = reusable((db, userId: string, signInId: string) =>
+  selectAccounts(db)
+    .leftJoin('sign_ins', (join) => join.on('sign_ins.id', '=', signInId))
+    .select(['sign_ins.generation', 'sign_ins.revoked'])
+    .where('accounts.user_id', '=', userId),
 );
 
 export function startSignIn(context: AuthContext, userId: string, passwordSetAt: number) {
@@ -17,12 +20,11 @@ export function startSignIn(context: AuthContext, userId: string, passwordSetAt:
  */
 export async function identify(context: AuthContext, kind: TokenKind, token: string) {
   const signIn = await readToken(context, kind, token);
-  const account = signIn && (await findAccount(context.db, 'user_id', signIn.userId));
-  if (!account || signIn.passwordSetAt < account.passwordSetAt) throw unauthorized();
-  const [stored] = await selectSignIn(context.db, signIn.id);
-  const isReplaced = kind === 'refresh' && signIn.generation < (stored?.generation ?? 0);
-  if (stored?.revoked || isReplaced) throw unauthorized();
-  return { account, signIn };
+  const [stored] = signIn ? await selectSignedIn(context.db, signIn.userId, signIn.id) : [];
+  if (!signIn || !stored || signIn.passwordSetAt < stored.password_set_at) throw unauthorized();
+  const isReplaced = kind === 'refresh' && signIn.generation < (stored.generation ?? 0);
+  if (stored.revoked || isReplaced) throw unauthorized();
+  return { account: toAccount(stored), signIn };
 }
 
 function record({ db, now }: AuthContext, { id, generation }: SignIn, revoked: 0 | 1) {

@@ -5,12 +5,11 @@ import type { Database, Schema } from './schema';
 /** Few enough that the statement for every number of rows can be kept. */
 const ROWS_A_STATEMENT = 50;
 
-/** Gives the function that inserts many rows. With a `key`, each replaces the row that has it. */
-export function bulkInsert<Column extends string>(
-  table: keyof Schema,
-  columns: Column[],
-  key?: Column[],
-) {
+/**
+ * Gives the function that inserts many rows, each as its cells in the order of `columns`. With a
+ * `key`, each replaces the row that has it.
+ */
+export function bulkInsert(table: keyof Schema, columns: readonly string[], key?: string[]) {
   const toRow = (cells: Cell[]) => Object.fromEntries(columns.map((name, at) => [name, cells[at]]));
   const insert = reusable((db, cells: Cell[]) => {
     const query = db
@@ -28,11 +27,9 @@ export function bulkInsert<Column extends string>(
     );
   }, ROWS_A_STATEMENT * columns.length);
 
-  return async (db: Database, rows: Record<Column, Cell>[]) => {
+  return async (db: Database, rows: Cell[][]) => {
     for (const chunk of chunks(rows, ROWS_A_STATEMENT)) {
-      const cells: Cell[] = [];
-      for (const row of chunk) for (const name of columns) cells.push(row[name]);
-      await insert(db, cells);
+      await insert(db, ([] as Cell[]).concat(...chunk));
     }
   };
 }

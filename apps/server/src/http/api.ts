@@ -5,7 +5,7 @@ import { authRoutes } from '../auth/routes';
 import { recordRoutes } from '../records/routes';
 import { syncRoutes } from '../sync/routes';
 import { userRoutes } from '../users/routes';
-import { checkAccess, type Routes } from './access';
+import { checkAccess, checkToken, type Routes } from './access';
 import { ApiError } from './apiError';
 
 const ROUTES: Routes[] = [authRoutes, userRoutes, recordRoutes, syncRoutes];
@@ -21,12 +21,8 @@ async function checkProtocol({ headers }: FastifyRequest, reply: FastifyReply) {
 export const api = (context: AuthContext) => async (app: FastifyInstance) => {
   app.decorateRequest('caller');
   app.addHook('onRequest', checkProtocol);
-  const check = checkAccess(context);
-  app.addHook('onRequest', check);
-  // A body can take minutes to arrive, in which its sender may have lost their rights.
-  app.addHook('preHandler', async (request) => {
-    if (request.method !== 'GET') await check(request);
-  });
+  app.addHook('onRequest', checkToken(context));
+  app.addHook('preHandler', checkAccess(context));
   app.get('/health', { config: { access: 'public' }, logLevel: 'warn' }, () => ({ status: 'ok' }));
   for (const register of ROUTES) register(app, context);
 };

@@ -19,7 +19,7 @@ export function describeChanges(table: Table, before: Values | undefined, after:
   return JSON.stringify(changes);
 }
 
-export const insertHistory = bulkInsert<keyof HistoryEntry>('history', [
+const HISTORY_COLUMNS: (keyof HistoryEntry)[] = [
   'org_id',
   'seq',
   'change_seq',
@@ -30,7 +30,14 @@ export const insertHistory = bulkInsert<keyof HistoryEntry>('history', [
   'user_id',
   'at',
   'changes',
-]);
+];
+const insertRows = bulkInsert('history', HISTORY_COLUMNS);
+
+export const insertHistory = (db: Database, entries: HistoryEntry[]) =>
+  insertRows(
+    db,
+    entries.map((entry) => HISTORY_COLUMNS.map((name) => entry[name])),
+  );
 
 /** A row's history, newest first. */
 export async function readHistory(db: Database, orgId: string, table: Table, id: string) {

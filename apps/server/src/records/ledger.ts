@@ -7,6 +7,7 @@ import {
   perTable,
   toStored,
   type AnyRow,
+  type Cell,
   type RecordSource,
   type Row,
   type Stamp,
@@ -15,14 +16,12 @@ import {
 } from '@ngo/domain';
 import { bulkInsert } from '../database/bulkInsert';
 import { perStatement } from '../database/perStatement';
-import type { Database, HistoryEntry, StoredRow } from '../database/schema';
+import type { Database, HistoryEntry } from '../database/schema';
 import { describeChanges, insertHistory } from './history';
 
 const storeRows = perTable((_, table) =>
   bulkInsert(table, ['org_id', 'seq', ...COLUMNS[table]], ['org_id', 'id']),
 );
-
-const keyOf = (table: Table, id: string) => `${table}/${id}`;
 
 /**
  * One organization's rows inside one transaction. Every write to a synced table goes through it,
@@ -31,8 +30,8 @@ const keyOf = (table: Table, id: string) => `${table}/${id}`;
 export class Ledger implements RecordSource {
   /** Who should hear of this commit: audiences, and users whose assignments changed. */
   readonly audiences = new Set<string>();
-  private readonly known = new Map<string, AnyRow | undefined>();
-  private readonly unwritten = new Map<Table, Map<string, StoredRow>>();
+  private readonly known = perTable(() => new Map<string, AnyRow | undefined>());
+  private readonly unwritten = new Map<Table, Map<string, Cell[]>>();
   private readonly history: HistoryEntry[] = [];
 
   constructor(
@@ -44,17 +43,17 @@ export class Ledger implements RecordSource {
 
   /** Reads many rows in few queries, ahead of `get`. */
   async preload(table: Table, ids: string[]) {
-    const wanted = [...new Set(ids)].filter((id) => !this.known.has(keyOf(table, id)));
+    const wanted = [...new Set(ids)].filter((id) => !this.known[table].has(id));
     for (const chunk of perStatement(wanted)) {
       const rows = await this.select(table).where('id', 'in', chunk).execute();
-      for (const id of chunk) this.known.set(keyOf(table, id), undefined);
+      for (const id of chunk) this.known[table].set(id, undefined);
       this.remember(table, rows);
     }
   }
 
   async get<T extends Table>(table: T, id: string) {
-    if (!this.known.has(keyOf(table, id))) await this.preload(table, [id]);
-    return this.known.get(keyOf(table, id)) as Row<T> | undefined;
+    if (!this.known[table].has(id)) await this.preload(table, [id]);
+    return this.known[table].get(id) as Row<T> | undefined;
   }
 
   async linkedTo<T extends Table>(table: T, field: string, id: string) {
@@ -104,15 +103,15 @@ export class Ledger implements RecordSource {
 
   private remember<T extends Table>(table: T, stored: object[]): Row<T>[] {
     const rows = stored.map((row) => fromStored(table, row));
-    for (const row of rows) this.known.set(keyOf(table, row.id), row);
+    for (const row of rows) this.known[table].set(row.id, row);
     return rows;
   }
 
   private stage(table: Table, row: AnyRow) {
-    const stored: StoredRow = { org_id: this.orgId, id: row.id, seq: this.seq };
-    for (const column of COLUMNS[table]) stored[column] = toStored(row[column]);
-    this.known.set(keyOf(table, row.id), row);
-    this.unwritten.set(table, (this.unwritten.get(table) ?? new Map()).set(row.id, stored));
+    const cells: Cell[] = [this.orgId, this.seq];
+    for (const column of COLUMNS[table]) cells.push(toStored(row[column]));
+    this.known[table].set(row.id, row);
+    this.unwritten.set(table, (this.unwritten.get(table) ?? new Map()).set(row.id, cells));
   }
 
   private async flushTable(table: Table) {

@@ -57,15 +57,19 @@ async function preloadRows(ledger: Ledger, ops: Operation[]) {
   for (const [table, ids] of wanted) await ledger.preload(table, ids);
 }
 
-/** When a change was made, by the server's clock: not before its author joined, nor after now. */
-function correctedTime(op: Operation, sentAt: string | undefined, joined: string, now: string) {
-  const age = Date.parse(sentAt ?? now) - Date.parse(op.made_at ?? sentAt ?? now);
-  const madeAt = Math.max(Date.parse(now) - age, Date.parse(joined));
-  return toTimestamp(Math.min(madeAt, Date.parse(now)));
+/** Tells when a change was made, by the server's clock: not before its author joined, nor after now. */
+function timeCorrector({ caller, sentAt }: Batch, serverTime: string) {
+  const [now, joined] = [Date.parse(serverTime), Date.parse(caller.user.created_at)];
+  const sent = sentAt ? Date.parse(sentAt) : now;
+  return ({ made_at }: Operation) => {
+    const age = made_at ? sent - Date.parse(made_at) : 0;
+    return toTimestamp(Math.min(Math.max(now - age, joined), now));
+  };
 }
 
 async function applyBatch(ledger: Ledger, verdicts: Results, batch: Batch): Promise<Result[]> {
-  const { caller, items, ops, sentAt } = batch;
+  const { caller, items, ops } = batch;
+  const timeOf = timeCorrector(batch, ledger.now);
   const { user } = caller;
   const actor = await readActor(ledger.db, caller);
   const opIds = ops.map((op) => op.op_id);
@@ -80,8 +84,7 @@ async function applyBatch(ledger: Ledger, verdicts: Results, batch: Batch): Prom
       continue;
     }
     const replayed = verdicts.get(user.id, op.op_id);
-    const at = correctedTime(op, sentAt, user.created_at, ledger.now);
-    let verdict = replayed ?? (await applyOperation(ledger, op, actor, at));
+    let verdict = replayed ?? (await applyOperation(ledger, op, actor, timeOf(op)));
     if (!replayed) {
       const lostScope = await followsFromLostScope(ledger, op, verdict, actor, held);
       if (lostScope) verdict = refused(outOfScope());

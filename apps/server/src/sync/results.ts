@@ -1,6 +1,6 @@
 import { bulkInsert } from '../database/bulkInsert';
 import { reusable } from '../database/reusable';
-import type { Database, Schema } from '../database/schema';
+import type { Database } from '../database/schema';
 import type { Verdict } from './applyOperation';
 
 const selectResults = reusable((db, userId: string, opIds: string[]) =>
@@ -16,7 +16,7 @@ const insertResults = bulkInsert('results', ['user_id', 'op_id', 'result']);
 /** The verdicts on operations, inside the transaction that applies them. A repeat replays them. */
 export class Results {
   private readonly known = new Map<string, Verdict>();
-  private readonly unwritten: Schema['results'][] = [];
+  private readonly unwritten: string[][] = [];
 
   constructor(private readonly db: Database) {}
 
@@ -31,9 +31,9 @@ export class Results {
     return this.known.get(`${userId}/${opId}`);
   }
 
-  add(user_id: string, op_id: string, verdict: Verdict) {
-    this.known.set(`${user_id}/${op_id}`, verdict);
-    this.unwritten.push({ user_id, op_id, result: JSON.stringify(verdict) });
+  add(userId: string, opId: string, verdict: Verdict) {
+    this.known.set(`${userId}/${opId}`, verdict);
+    this.unwritten.push([userId, opId, JSON.stringify(verdict)]);
   }
 
   async flush() {

@@ -91,9 +91,8 @@ export function communityOf(table: Table, row: Values): string | undefined {
 
 /** Both databases keep flags as 0 and 1. */
 export function fromStored<T extends Table>(table: T, stored: object): Row<T> {
-  const row = Object.fromEntries(
-    COLUMNS[table].map((column) => [column, (stored as Values)[column] ?? null]),
-  );
+  const row: Values = {};
+  for (const column of COLUMNS[table]) row[column] = (stored as Values)[column] ?? null;
   for (const column of FLAG_COLUMNS[table]) row[column] = Boolean(row[column]);
   return row as Row<T>;
 }

@@ -60,9 +60,9 @@ async function planUpsert(
   const { table, row_id: id } = change;
   checkColumns(change, stored);
   const values = requireValues(table, change.payload, today, stored);
-  const changed = Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => !stored || stored[name] !== value),
-  );
+  const changed = stored
+    ? Object.fromEntries(Object.entries(values).filter(([name, value]) => stored[name] !== value))
+    : values;
   if (stored) checkEditable(table, stored, changed);
   checkAdminFields(actor, table, changed, !stored);
 

@@ -49,7 +49,7 @@ export class Plan {
     this.planned.set(`${table}/${id}`, {
       table,
       id,
-      patch: { ...earlier?.patch, ...patch },
+      patch: earlier ? { ...earlier.patch, ...patch } : patch,
       keepsVersion: keepsVersion && (earlier?.keepsVersion ?? true),
     });
   }
