@@ -11,7 +11,7 @@ if (!executablePath) throw new Error('Put chromium on PATH, or set CHROMIUM to a
 
 export default defineConfig({
   testDir: 'tests/e2e',
-  workers: 1,
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
