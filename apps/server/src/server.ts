@@ -6,6 +6,7 @@ import { loadSigningKey, verifiedTokens } from './auth/tokens';
 import { openDatabase } from './database/open';
 import { buildApp, type HttpOptions } from './http/app';
 import { smtpMailer, type MailSettings } from './mail/mailer';
+import { localPages, type Pages } from './sync/pages';
 
 export interface ServerOptions extends HttpOptions {
   /** A SQLite file, `:memory:` or a PostgreSQL URL. */
@@ -18,15 +19,19 @@ export interface ServerOptions extends HttpOptions {
   passwordCost?: PasswordCost;
   rateLimits?: boolean;
   mail?: MailSettings;
+  /** By default they are built in this process. */
+  pages?: Pages;
 }
 
 /** The whole server, ready for `app.listen` or `app.inject`. It starts no timer of its own. */
 export async function createServer(options: ServerOptions) {
   const { db, feed, close: closeDatabase } = await openDatabase(options.database);
+  const { now = Date.now } = options;
   const context: AuthContext = {
     db,
     feed,
-    now: options.now ?? Date.now,
+    pages: options.pages ?? localPages({ db, now }),
+    now,
     newId: options.newId ?? (() => timeOrderedId()),
     signingKey: await loadSigningKey(db, options.signingKey),
     verifiedTokens: verifiedTokens(),
@@ -39,6 +44,8 @@ export async function createServer(options: ServerOptions) {
   const app = await buildApp(context, options);
   app.addHook('onClose', async () => {
     await context.mailer?.finish();
+    // Only the last connection to close moves SQLite's log into the database's file.
+    await context.pages.close?.();
     await closeDatabase();
   });
   return { app, context, close: () => app.close() };

@@ -2,7 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY } from '@ngo/domain';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
-import { httpClient, upsert } from './support/client';
+import { expectNoRowSkipped } from './support/busyServer';
+import { httpClient } from './support/client';
 import { serveCommand, settingsFor } from './support/command';
 import { startServer, testDatabase } from './support/server';
 
@@ -25,29 +26,7 @@ async function expectLiveUpdate(waiter, writer) {
 
 test('a device that pulls amid writers on two processes skips no row', async () => {
   const { clients } = await startCluster();
-  const written = [];
-  let isWriting = true;
-  const writers = Array.from({ length: 8 }, async (_, writer) => {
-    for (let round = 0; round < 25; round++) {
-      const ops = Array.from({ length: 1 + writer * 3 }, () => upsert('donors', { name: 'Donor' }));
-      const [one, other] = await Promise.all(clients.map((client) => client.push(...ops)));
-      expect(one).toEqual(other);
-      written.push(...ops.map((op) => op.row_id));
-    }
-  });
-  const done = Promise.all(writers).finally(() => (isWriting = false));
-
-  const seen = [];
-  let [cursor, pulls] = ['', 0];
-  for (let isLast = false; !isLast; pulls++) {
-    isLast = !isWriting;
-    const pulled = await clients[pulls % 2].pull(cursor, 500);
-    seen.push(...pulled.donors.map(({ id }) => id));
-    cursor = pulled.cursor;
-  }
-  await done;
-  expect(pulls).toBeGreaterThan(2);
-  expect(seen.sort()).toEqual(written.sort());
+  await expectNoRowSkipped(clients);
 }, 120_000);
 
 test('live updates cross processes, also after their connections were cut', async () => {

@@ -3,9 +3,13 @@ import { parseArgs } from 'node:util';
 import { version } from '../../../../package.json';
 import { OperatorError } from '../operatorError';
 import { COMMANDS, HELP } from './commands';
+import { PAGES_OF, servePages } from './pageProcess';
 import { readSettings } from './settings';
 
 async function main() {
+  const pagesOf = process.env[PAGES_OF];
+  if (pagesOf) return servePages(pagesOf);
+
   const { values, positionals } = parseArgs({
     options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean' } },
     allowPositionals: true,

@@ -6,6 +6,7 @@ import { updateDonorStages } from '../jobs/donorStages';
 import { forgetExpired } from '../jobs/expired';
 import { startJobs } from '../jobs/schedule';
 import { createServer, type Server } from '../server';
+import { PageProcess } from './pageProcess';
 import type { Settings } from './settings';
 import { httpOptions, listen, onShutdown, readCertificate, setupLink } from './transport';
 
@@ -41,6 +42,7 @@ export async function serve(settings: Settings) {
     setupCode: settings.SETUP_CODE,
     signingKey: settings.SIGNING_KEY,
     mail: mailSettings(settings),
+    pages: settings.DATABASE_URL ? undefined : new PageProcess(settings.database),
   });
   const { app, context } = server;
   const origin = await listen(app, settings);

@@ -19,6 +19,12 @@ import { formatCursor } from './cursor';
 import { openRound, type Round } from './round';
 import { findStretch, type Stretch } from './stretch';
 
+export interface PullRequest {
+  since: string;
+  mark?: string;
+  limit: number;
+}
+
 type Span = [orgId: string, from: number, to: number, communities?: string[]];
 
 function rowsIn(db: Database, table: Table, ...[orgId, from, to, communities]: Span) {
@@ -70,9 +76,9 @@ async function findFittingStretch(db: Database, round: Round, limit: number): Pr
 
 /** One page of the rows that a device lacks. A row written meanwhile comes in the next round. */
 export async function pull(
-  { db, now }: Context,
+  { db, now }: Pick<Context, 'db' | 'now'>,
   caller: Caller,
-  { since, mark, limit }: { since: string; mark?: string; limit: number },
+  { since, mark, limit }: PullRequest,
 ): Promise<PullReply> {
   const round = await openRound(db, caller, since, mark);
   const stretch = await findFittingStretch(db, round, limit);

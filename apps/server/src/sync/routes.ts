@@ -1,4 +1,3 @@
-import { constants } from 'node:zlib';
 import {
   LIMITS,
   dismissBody,
@@ -17,14 +16,13 @@ import { read } from '../http/input';
 import { listDevices, recordSync } from './devices';
 import { dismissChanges, listHeldChanges, receiveHandover } from './held';
 import { unknownMarks } from './marks';
-import { pull } from './pull';
 import { pushReceiver } from './push';
 import { breakSeal, issueSeal } from './seals';
 import { waitForChange } from './wait';
 
 const BATCH = { bodyLimit: LIMITS.pushBytes };
-// Short repeats among random digits are chance, and cost more as references than as they are.
-const PAGE = { compress: { zlibOptions: { level: 4, strategy: constants.Z_FILTERED } } };
+// A page comes compressed, however small, and is inflated for a caller who takes no gzip.
+const PAGE = { compress: { threshold: 0, inflateIfDeflated: true } };
 
 export const syncRoutes: Routes = (app, context) => {
   const { db } = context;
@@ -32,11 +30,11 @@ export const syncRoutes: Routes = (app, context) => {
   const push = pushReceiver(context);
   app.post('/sync/push', BATCH, ({ caller, body }) => push(caller, read(pushBody, body)));
 
-  app.get('/sync/pull', PAGE, async ({ caller, query }) => {
+  app.get('/sync/pull', PAGE, async ({ caller, query }, reply) => {
     const asked = read(pullQuery, query);
-    const page = await pull(context, caller, asked);
-    if (!page.has_more) await recordSync(context, caller, asked);
-    return page;
+    const { isLast, body } = await context.pages.build(caller, asked);
+    if (isLast) await recordSync(context, caller, asked);
+    return reply.type('application/json; charset=utf-8').send(body);
   });
 
   const waits = new Set<AbortController>();

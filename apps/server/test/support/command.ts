@@ -43,5 +43,5 @@ export async function serveCommand(settings = {}, command = 'serve') {
     });
     void ended.then(({ stderr }) => reject(new Error(stderr)));
   });
-  return { origin, printed, stop, guest: httpClient(origin) };
+  return { origin, pid: child.pid, printed, stop, guest: httpClient(origin) };
 }
