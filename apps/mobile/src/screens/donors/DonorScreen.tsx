@@ -48,6 +48,7 @@ export function DonorScreen() {
                   <Screen>
                     <Card
                       lines={[
+                        [text.name, donor.name],
                         [text.kind, text.kinds[donor.kind]],
                         [text.phone, donor.phone],
                         [text.email, donor.email],

@@ -20,6 +20,7 @@ export function MemberDetails({ member, household, community, relatives, groups 
     <Screen>
       <Card
         lines={[
+          [text.name, member.name],
           [text.gender, text.genders[member.gender]],
           [text.birthDate, birth_date && formatDay(birth_date)],
           [text.age, describeAge(member, today)],
