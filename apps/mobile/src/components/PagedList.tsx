@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, space } from '@/theme';
 import { floatingButtonClearance } from './buttons/AddButton';
@@ -12,6 +12,8 @@ import { Pinned } from './textSize';
 export interface Paged<Item> {
   /** Undefined until the first page has been read. */
   items: Item[] | undefined;
+  /** Changes with the search or the filters, and the list then starts from its top. */
+  subject?: string;
   error: unknown;
   hasMore?: boolean;
   loadMore?: () => void;
@@ -37,6 +39,10 @@ export function PagedList<Item>(props: Props<Item>) {
   const { list, renderItem, keyOf, empty, toolbar, header, dense } = props;
   const failure = list.error ? <ErrorState error={list.error} onRetry={list.retry} /> : null;
   const nextPage = list.hasMore ? <Skeleton cards={1} /> : null;
+  const rows = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    rows.current?.scrollToTop({ animated: false });
+  }, [list.subject]);
   return (
     <Fill>
       {toolbar && (
@@ -45,6 +51,7 @@ export function PagedList<Item>(props: Props<Item>) {
         </Stack>
       )}
       <FlashList
+        ref={rows}
         data={list.items}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}

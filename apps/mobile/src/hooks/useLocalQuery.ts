@@ -2,6 +2,7 @@ import type { Table } from '@ngo/domain';
 import { findRow, type Page, type Reader, type Shown } from '@ngo/offline';
 import {
   CancelledError,
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
@@ -82,6 +83,7 @@ export function usePagedQuery<Args extends unknown[], Item>(
   }
   return {
     items: downloaded || items?.length ? items : undefined,
+    subject: hashKey(args),
     error,
     hasMore: hasNextPage,
     loadMore: () => void (hasNextPage && loadMore()),

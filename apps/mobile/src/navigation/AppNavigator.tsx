@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, TabScene } from '@/components';
+import { Icon, Scene } from '@/components';
 import { useSession } from '@/hooks';
 import { rememberScreens, screensBeforeReload } from '@/platform/reload';
 import { navigationTheme, usePalette, useRoom } from '@/theme';
@@ -17,19 +18,26 @@ import { routesFor, tabsFor } from './tabs';
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
+function StackScene({ children }: { children: ReactNode }) {
+  return <Scene current={useIsFocused()}>{children}</Scene>;
+}
+
 function TabStack({ root }: { root: string }) {
   const { isAdmin } = useSession();
   return (
-    <TabScene current={useIsFocused()}>
-      <Stack.Navigator
-        initialRouteName={root}
-        screenOptions={{ header: (props) => <Header {...props} /> }}
-      >
-        {routesFor(isAdmin).map(([name, { title, screen }]) => (
-          <Stack.Screen key={name} name={name} getComponent={screen} options={{ title }} />
-        ))}
-      </Stack.Navigator>
-    </TabScene>
+    <Stack.Navigator
+      initialRouteName={root}
+      screenLayout={({ children }) => <StackScene>{children}</StackScene>}
+      screenOptions={{
+        header: (props) => <Header {...props} />,
+        // Under an opaque screen a browser gives rows no height, and a list then draws them all.
+        presentation: Platform.select({ web: 'transparentModal' }),
+      }}
+    >
+      {routesFor(isAdmin).map(([name, { title, screen }]) => (
+        <Stack.Screen key={name} name={name} getComponent={screen} options={{ title }} />
+      ))}
+    </Stack.Navigator>
   );
 }
 

@@ -1,13 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Fill, IconButton, Pinned, Row, Text } from '@/components';
+import { Fill, IconButton, outOfSight, Pinned, Row, Text } from '@/components';
 import { t } from '@/i18n';
 import { column, headerHeight, makeStyles, space } from '@/theme';
 
 export function Header({ navigation, options, back }: NativeStackHeaderProps) {
   const styles = useStyles();
+  const inFront = useIsFocused();
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
+    <SafeAreaView edges={['top', 'left', 'right']} style={[styles.bar, !inFront && outOfSight]}>
       <Row gap="xs" style={styles.content}>
         {back && (
           <IconButton

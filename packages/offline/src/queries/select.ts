@@ -47,10 +47,8 @@ export function matches(typed: string, column = 'r.search', slot = '?'): Conditi
   const holds = `instr(${column}, ${slot})`;
   return allOf(
     ...searchTerms(typed).map((term) => {
-      const bare = withoutSeparators(term);
-      return /\d/.test(term) && bare !== term
-        ? where(`${holds} or ${holds}`, term, bare)
-        : where(holds, term);
+      const bare = /\d/.test(term) ? withoutSeparators(term) : term;
+      return term.includes(bare) ? where(holds, bare) : where(`${holds} or ${holds}`, term, bare);
     }),
   );
 }

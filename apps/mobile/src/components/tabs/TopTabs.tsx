@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { TabView } from 'react-native-tab-view';
-import { TabScene } from './TabScene';
+import { Scene } from '../Scene';
 import { TopTabBar } from './TopTabBar';
 
 export interface Tab {
@@ -26,9 +26,9 @@ export function TopTabs({ tabs, initial }: { tabs: Tab[]; initial?: string }) {
       navigationState={{ index, routes: tabs.map(({ key }) => ({ key })) }}
       onIndexChange={(next) => setCurrent(tabs[next]?.key)}
       renderScene={({ route }) => (
-        <TabScene current={route.key === tabs[index]?.key}>
+        <Scene current={route.key === tabs[index]?.key}>
           {tabs.find(({ key }) => key === route.key)?.content}
-        </TabScene>
+        </Scene>
       )}
       renderTabBar={({ jumpTo }) => <TopTabBar tabs={tabs} index={index} onOpen={jumpTo} />}
     />
