@@ -70,9 +70,14 @@ async function checkInstall(name, source) {
     run(project, command, 'backup', 'copy.sqlite');
   });
   assert.match(run(project, command, 'restore', 'copy.sqlite'), /Restored/);
-  await whileRunning(project, command, 'demo', (origin) =>
-    post(`${origin}/auth/login`, { email: 'admin@example.org', password: 'demo-password' }),
-  );
+  await whileRunning(project, command, 'demo', async (origin) => {
+    const admin = { email: 'admin@example.org', password: 'demo-password' };
+    const { access_token } = JSON.parse(await post(`${origin}/auth/login`, admin));
+    // Pulls come from a second process, which the installed command has to start.
+    const headers = { authorization: `Bearer ${access_token}` };
+    const { tables } = JSON.parse(await get(`${origin}/sync/pull?since=`, { headers }));
+    assert(tables.households, 'The first download brought no households.');
+  });
   console.log(`The package works when installed from ${name}.`);
 }
 
